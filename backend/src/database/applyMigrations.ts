@@ -1,0 +1,26 @@
+import { Migrator } from 'kysely';
+
+import type { Database } from './createDatabase';
+import * as content from './migrations/0001_content';
+import * as accounts from './migrations/0002_accounts';
+import * as progress from './migrations/0003_progress';
+import * as billing from './migrations/0004_billing';
+
+// A static list, so that the bundled backend needs no migration files on disk.
+const MIGRATIONS = {
+  '0001_content': content,
+  '0002_accounts': accounts,
+  '0003_progress': progress,
+  '0004_billing': billing,
+};
+
+/** Applies the pending migrations and returns their names. */
+export async function applyMigrations(database: Database): Promise<string[]> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+  return results.map((result) => result.migrationName);
+}

@@ -1,0 +1,28 @@
+import type { ChunkReference, PackManifest, PackTopic } from '@certame/contract';
+
+export function findTopic(manifest: PackManifest, topicId: string): PackTopic | undefined {
+  return manifest.topics.find((topic) => topic.id === topicId);
+}
+
+export function listHashes(chunks: { hash: string }[]): string[] {
+  return chunks.map((chunk) => chunk.hash);
+}
+
+export function sumChunkBytes(chunks: ChunkReference[]): number {
+  return chunks.reduce((totalBytes, chunk) => totalBytes + chunk.size, 0);
+}
+
+export function deduplicateChunks(chunks: ChunkReference[]): ChunkReference[] {
+  return [...new Map(chunks.map((chunk) => [chunk.hash, chunk])).values()];
+}
+
+/** Lists each chunk that the user is entitled to once, although topics can share a figure. */
+export function listPackChunks(manifest: PackManifest, isPremium: boolean): ChunkReference[] {
+  const chunks = manifest.topics.flatMap((topic) => {
+    const guideChunks = (topic.guide?.sections ?? [])
+      .filter((section) => isPremium || !section.isPremium)
+      .flatMap((section) => [section.chunk, ...section.figureChunks]);
+    return [...topic.indexChunks, ...topic.questionChunks, ...topic.figureChunks, ...guideChunks];
+  });
+  return deduplicateChunks(chunks);
+}

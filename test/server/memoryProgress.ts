@@ -1,0 +1,105 @@
+import {
+  buildNoteId,
+  listMockAttempts,
+  shouldReplaceMockExam,
+  type AttemptBatchResult,
+  type AttemptUpload,
+  type MockExam,
+} from '@certame/contract';
+import {
+  AttemptBatchSchema,
+  ContentReportSchema,
+  MockExamSchema,
+  NoteEditSchema,
+  SyncQuerySchema,
+} from '@certame/contract/schemas';
+
+import type { Clock } from '../../src/lib/services/dataServices';
+import { buildSyncPage } from './buildSyncPage';
+import { clampTimestamp } from './clampTimestamp';
+import { getPublishedQuestion, type ContentState } from './contentState';
+import { RouteError, validateInput, type ProtectedRoutes } from './routing';
+import { createUserRecords, type UserRecords } from './userRecords';
+
+function assertPathId(pathId: string, expectedId: string): void {
+  if (pathId !== expectedId) {
+    throw new RouteError('invalid_request', `Path id is ${pathId}, expected ${expectedId}`);
+  }
+}
+
+function saveMockExam({ attempts, mockExams }: UserRecords, exam: MockExam): MockExam {
+  const storedExam = mockExams.findRow(exam.id);
+  if (storedExam) {
+    if (!shouldReplaceMockExam(storedExam, exam)) return storedExam;
+    listMockAttempts(storedExam).forEach(({ id }) => attempts.deleteRow(id));
+  }
+  listMockAttempts(exam).forEach(attempts.saveRow);
+  mockExams.saveRow(exam);
+  return exam;
+}
+
+export function createMemoryProgress(content: ContentState, clock: Clock) {
+  const recordsByUserId = new Map<string, UserRecords>();
+
+  function getRecords(userId: string): UserRecords {
+    const records = recordsByUserId.get(userId) ?? createUserRecords();
+    recordsByUserId.set(userId, records);
+    return records;
+  }
+
+  function saveAttempts({ attempts }: UserRecords, uploads: AttemptUpload[]): AttemptBatchResult {
+    const rejectedAttempts = [];
+    for (const upload of uploads) {
+      if (!content.questions.has(upload.questionId)) {
+        const message = `Unknown questionId ${upload.questionId}`;
+        rejectedAttempts.push({ id: upload.id, code: 'question_not_found', message });
+      } else if (!attempts.findRow(upload.id)) {
+        const { subjectId, topicId, boardId } = getPublishedQuestion(content, upload.questionId);
+        attempts.saveRow({ ...upload, subjectId, topicId, boardId });
+      }
+    }
+    return { rejectedAttempts };
+  }
+
+  const routes: ProtectedRoutes = {
+    'POST /attempts/batch': ({ body }, userId) =>
+      saveAttempts(getRecords(userId), validateInput(AttemptBatchSchema, body).attempts),
+    'PUT /notes/:id': ({ body, pathId: id }, userId) => {
+      const edit = validateInput(NoteEditSchema, body);
+      assertPathId(id, buildNoteId(userId, edit.questionId));
+      const { subjectId, topicId } = getPublishedQuestion(content, edit.questionId);
+      const updatedAt = clampTimestamp(edit.updatedAt, clock);
+      const { notes } = getRecords(userId);
+      const storedNote = notes.findRow(id);
+      if (storedNote && storedNote.updatedAt > updatedAt) return storedNote;
+      const text = edit.isDeleted ? '' : edit.text;
+      const note = { ...edit, id, subjectId, topicId, text, updatedAt };
+      notes.saveRow(note);
+      return note;
+    },
+    'PUT /mock-exams/:id': ({ body, pathId }, userId) => {
+      const exam = validateInput(MockExamSchema, body);
+      assertPathId(pathId, exam.id);
+      return saveMockExam(getRecords(userId), exam);
+    },
+    'POST /reports': ({ body }, userId) => {
+      const report = validateInput(ContentReportSchema, body);
+      getPublishedQuestion(content, report.questionId);
+      getRecords(userId).reports.set(report.id, report);
+      return {};
+    },
+    'GET /sync': ({ query }, userId) =>
+      buildSyncPage(getRecords(userId), content, validateInput(SyncQuerySchema, query).since),
+  };
+
+  return {
+    routes,
+    deleteRecords: (userId: string) => recordsByUserId.delete(userId),
+    controls: {
+      listAttempts: (userId: string) => getRecords(userId).attempts.listRows(),
+      listNotes: (userId: string) => getRecords(userId).notes.listRows(),
+      listMockExams: (userId: string) => getRecords(userId).mockExams.listRows(),
+      listReports: (userId: string) => [...getRecords(userId).reports.values()],
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { ChunkReference, PackTopic } from '@certame/contract';
+
+import { buildPackTopic } from './buildPackTopic';
+import type { ContentState } from './contentState';
+
+export function listPackChunks(topics: PackTopic[], tier: 'free' | 'premium'): ChunkReference[] {
+  return topics.flatMap((topic) => [
+    ...topic.indexChunks,
+    ...topic.questionChunks,
+    ...topic.figureChunks,
+    ...(topic.guide?.sections ?? [])
+      .filter((section) => tier === 'premium' || !section.isPremium)
+      .flatMap((section) => [section.chunk, ...section.figureChunks]),
+  ]);
+}
+
+function listTopicIds(state: ContentState, subjectId: string): string[] {
+  const questions = [...state.questions.values()]
+    .map((entry) => entry.question)
+    .filter((question) => question.status !== 'removed');
+  const topicIds = [...questions, ...state.guidesByTopicId.values()]
+    .filter((item) => item.subjectId === subjectId)
+    .map((item) => item.topicId);
+  return [...new Set(topicIds)];
+}
+
+/** Publishes the next version of a subject. */
+export function rebuildPack(state: ContentState, subjectId: string, updatedAt: string): void {
+  const details = state.subjectDetails.get(subjectId);
+  const previousSubject = state.packs.get(subjectId)?.subject;
+  const version = (previousSubject?.version ?? 0) + 1;
+  const topics = listTopicIds(state, subjectId).map((id, index) => {
+    const name = details?.topicNames?.[id] ?? id;
+    return buildPackTopic(state, subjectId, { id, name, order: index + 1 });
+  });
+  for (const { hash } of listPackChunks(topics, 'free')) state.freeChunkHashes.add(hash);
+  state.packs.set(subjectId, {
+    manifest: { subjectId, version, topics },
+    subject: {
+      id: subjectId,
+      name: details?.name ?? subjectId,
+      order: previousSubject?.order ?? state.packs.size + 1,
+      icon: details?.icon ?? 'book',
+      version,
+      updatedAt,
+      questionCount: topics.reduce((total, topic) => total + topic.questionCount, 0),
+      sizeBytes: listPackChunks(topics, 'premium').reduce((total, chunk) => total + chunk.size, 0),
+      topics: topics.map(({ indexChunks, questionChunks, figureChunks, guide, ...topic }) => topic),
+    },
+  });
+}

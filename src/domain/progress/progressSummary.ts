@@ -1,6 +1,6 @@
 import type { Attempt, LocalDate } from '@certame/contract';
 
-import { compareIds } from './attemptOrder';
+import { compareStrings } from './attemptOrder';
 import { EMPTY_TOTALS, addTotals, getQuestionTotals, type AttemptTotals } from './attemptTotals';
 import type { QuestionProgress } from './questionProgress';
 
@@ -66,7 +66,9 @@ function mergeRecentAttempts(recentAttempts: RecentAttempt[], newAttempts: Attem
     seconds,
   }));
   return [...recentAttempts, ...newRecentAttempts]
-    .sort((left, right) => left.answeredAtMs - right.answeredAtMs || compareIds(left.id, right.id))
+    .sort(
+      (left, right) => left.answeredAtMs - right.answeredAtMs || compareStrings(left.id, right.id),
+    )
     .slice(-RECENT_ATTEMPT_COUNT);
 }
 

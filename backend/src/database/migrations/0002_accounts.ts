@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-export const up = async (database: Kysely<unknown>): Promise<void> => {
+async function createAccountTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table profiles (
       id uuid primary key default gen_random_uuid(),
@@ -31,4 +31,6 @@ export const up = async (database: Kysely<unknown>): Promise<void> => {
     );
     create index sign_in_codes_email_index on sign_in_codes (email, created_at);
   `.execute(database);
-};
+}
+
+export { createAccountTables as up };

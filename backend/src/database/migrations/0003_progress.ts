@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-export const up = async (database: Kysely<unknown>): Promise<void> => {
+async function createProgressTables(database: Kysely<unknown>): Promise<void> {
   // question_id has no foreign key: question rows are never deleted, and the key's row lock would
   // make uploads wait for a publication.
   await sql`
@@ -67,4 +67,6 @@ export const up = async (database: Kysely<unknown>): Promise<void> => {
       unique (user_id, id)
     );
   `.execute(database);
-};
+}
+
+export { createProgressTables as up };

@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+
+import type { QuestionUpdate } from '@certame/contract';
+
+import type { Database } from '../../database/createDatabase';
+import { QUESTION_UPDATE_JSON } from './recordJson';
+import type { SyncCursor } from './syncCursor';
+
+const MAX_CORRECTION_COUNT = 500;
+
+type CorrectionPage = {
+  questionUpdates: QuestionUpdate[];
+  /** Where the next page starts. Null when no correction remains. */
+  continuation: Omit<SyncCursor, 'syncNumber'> | null;
+};
+
+/** Reads the questions of the user's records that a publication changed after `cursor`. */
+export async function readCorrections(
+  database: Database,
+  userId: string,
+  cursor: SyncCursor,
+): Promise<CorrectionPage> {
+  const isAfterCursor = cursor.lastQuestionId
+    ? sql`(change_revision, id) > (${cursor.contentRevision}, ${cursor.lastQuestionId})`
+    : sql`change_revision > ${cursor.contentRevision}`;
+  const { rows } = await sql<{ change_revision: number; question: QuestionUpdate }>`
+    select change_revision, ${QUESTION_UPDATE_JSON} as question
+    from questions
+    where ${isAfterCursor} and id in (
+      select question_id from attempts where user_id = ${userId}
+      union all
+      select question_id from notes where user_id = ${userId}
+      union all
+      select unnest(question_ids) from mock_exams where user_id = ${userId}
+    )
+    order by change_revision, id
+    limit ${MAX_CORRECTION_COUNT}
+  `.execute(database);
+
+  const lastRowOfFullPage = rows[MAX_CORRECTION_COUNT - 1];
+  return {
+    questionUpdates: rows.map((row) => row.question),
+    continuation: lastRowOfFullPage
+      ? {
+          contentRevision: lastRowOfFullPage.change_revision,
+          lastQuestionId: lastRowOfFullPage.question.id,
+        }
+      : null,
+  };
+}

@@ -1,5 +1,6 @@
 export * from './enums';
 export * from './errorCodes';
+export * from './legal/legalDocuments';
 export * from './limits';
 export * from './mockExamRules';
 export * from './noteId';

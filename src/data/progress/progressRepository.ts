@@ -11,7 +11,7 @@ import type {
   SyncPage,
 } from '@certame/contract';
 
-import { createAnswer } from '../../domain/progress/answer';
+import { clampAttemptSeconds, createAnswer } from '../../domain/progress/answer';
 import type { ProgressSummary } from '../../domain/progress/progressSummary';
 import type { QuestionProgress } from '../../domain/progress/questionProgress';
 import { applyQuestionUpdate } from '../../domain/progress/questionUpdate';
@@ -31,7 +31,7 @@ export type ProgressRepository = {
   state: StoreApi<ProgressRepositoryState>;
   /** Stores nothing. `answeredAt` is later than the latest known attempt of `question`. */
   buildAnswer: (question: Question, chosen: OptionKey, isPremium: boolean) => Promise<Answer>;
-  /** Stores and queues `attempt` in one write. Idempotent by id. */
+  /** Stores and queues `attempt` in one write, with `seconds` clamped. Idempotent by id. */
   recordAttempt: (attempt: Attempt) => Promise<void>;
   /** Returns the next upload batch, oldest first. It is empty once the queue is. */
   listUnsentAttempts: () => Promise<Attempt[]>;
@@ -96,9 +96,12 @@ export async function openProgressRepository({
       }),
     recordAttempt: (attempt) =>
       runExclusive(async () => {
-        const [newAttempt] = await selectNewAttempts(projection, [attempt]);
-        if (!newAttempt) return;
-        await log.appendUnsentAttempt(newAttempt);
+        const knownIds = await projection.loadAttemptIds([attempt.questionId]);
+        if (knownIds.has(attempt.id)) return;
+        await log.appendUnsentAttempt({
+          ...attempt,
+          seconds: clampAttemptSeconds(attempt.seconds),
+        });
         await refreshState();
         await projection.saveCheckpointIfDue();
       }),

@@ -1,4 +1,4 @@
-import type { Answer, OptionKey } from '@certame/contract';
+import { MAX_ATTEMPT_SECONDS, type Answer, type OptionKey } from '@certame/contract';
 
 import { getLocalDate } from '../localDate';
 import type { QuestionProgress } from './questionProgress';
@@ -21,4 +21,9 @@ export function createAnswer({ chosen, answerKey, isPremium, now, progress }: An
     localDate: getLocalDate(now),
     isPremium,
   };
+}
+
+/** Returns the `seconds` of an attempt: an integer from 0 to `MAX_ATTEMPT_SECONDS`. */
+export function clampAttemptSeconds(elapsedSeconds: number): number {
+  return Math.min(Math.max(Math.floor(elapsedSeconds), 0), MAX_ATTEMPT_SECONDS);
 }

@@ -1,7 +1,5 @@
 import type { Attempt } from '@certame/contract';
 
-export type AttemptSortKey = Pick<Attempt, 'answeredAt' | 'id'>;
-
 /** Compares by code unit: `localeCompare` would make the order depend on the device. */
 export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
@@ -9,7 +7,7 @@ export function compareStrings(left: string, right: string): number {
 }
 
 /** The total order in which every device reduces attempts, oldest first. */
-export function compareAttempts(left: AttemptSortKey, right: AttemptSortKey): number {
+export function compareAttempts(left: Attempt, right: Attempt): number {
   const timeDifference = Date.parse(left.answeredAt) - Date.parse(right.answeredAt);
   return timeDifference || compareStrings(left.id, right.id);
 }

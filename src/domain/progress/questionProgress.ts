@@ -17,7 +17,7 @@ export type QuestionProgress = QuestionReference & {
 };
 
 /** The reducer. `attempt` must sort after every attempt that `previous` includes. */
-export function applyAttempt(
+function applyAttempt(
   previous: QuestionProgress | undefined,
   attempt: Attempt,
   update: QuestionUpdate | undefined,

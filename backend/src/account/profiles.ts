@@ -23,7 +23,7 @@ function selectProfile(database: Database, userId: string) {
   return database.selectFrom('profiles').selectAll().where('id', '=', userId);
 }
 
-function buildDeletedAccountError(): HttpError {
+export function buildDeletedAccountError(): HttpError {
   return new HttpError('unauthorized', 'The account was deleted');
 }
 

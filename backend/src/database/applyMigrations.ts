@@ -14,13 +14,21 @@ const MIGRATIONS = {
   '0004_billing': billing,
 };
 
-/** Applies the pending migrations and returns their names. */
-export async function applyMigrations(database: Database): Promise<string[]> {
-  const migrator = new Migrator({
+function createMigrator(database: Database): Migrator {
+  return new Migrator({
     db: database,
     provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
   });
-  const { error, results = [] } = await migrator.migrateToLatest();
+}
+
+export async function listPendingMigrations(database: Database): Promise<string[]> {
+  const migrations = await createMigrator(database).getMigrations();
+  return migrations.filter((migration) => !migration.executedAt).map(({ name }) => name);
+}
+
+/** Applies the pending migrations and returns their names. */
+export async function applyMigrations(database: Database): Promise<string[]> {
+  const { error, results = [] } = await createMigrator(database).migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
   return results.map((result) => result.migrationName);
 }

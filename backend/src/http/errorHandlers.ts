@@ -4,6 +4,7 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 
 import { MAX_REQUEST_BODY_BYTES, type ErrorResponse } from '@certame/contract';
 
+import { buildDeletedAccountError } from '../account/profiles';
 import { isDatabaseUnavailableError, isDeletedUserError } from '../database/databaseErrors';
 import { HttpError } from './httpError';
 
@@ -17,7 +18,7 @@ function convertToHttpError(error: FastifyError): HttpError {
     return new HttpError('invalid_request', 'Content-Type must be application/json');
   }
   if (statusCode < 500) return new HttpError('invalid_request', message);
-  if (isDeletedUserError(error)) return new HttpError('unauthorized', 'The account was deleted');
+  if (isDeletedUserError(error)) return buildDeletedAccountError();
   if (isDatabaseUnavailableError(error)) {
     return new HttpError('service_unavailable', 'The database is unavailable; retry the request');
   }

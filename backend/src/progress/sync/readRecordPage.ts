@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { SyncPage } from '@certame/contract';
 
+import { buildDeletedAccountError } from '../../account/profiles';
 import type { Database } from '../../database/createDatabase';
-import { HttpError } from '../../http/httpError';
 import { ATTEMPT_JSON, NOTE_JSON, QUESTION_UPDATE_JSON } from './recordJson';
 
 const MAX_RECORD_COUNT = 500;
@@ -61,6 +61,6 @@ export async function readRecordPage(
     where id = ${userId}
   `.execute(database);
   const [page] = rows;
-  if (!page) throw new HttpError('unauthorized', 'The account was deleted');
+  if (!page) throw buildDeletedAccountError();
   return page;
 }

@@ -12,10 +12,14 @@ const EMAIL_ADDRESS_PATTERN = new RegExp(
 // Some mail software decodes an RFC 2047 encoded word into a different address.
 const ENCODED_WORD_PREFIX = '=?';
 
+export function isEmailAddress(value: string): boolean {
+  return EMAIL_ADDRESS_PATTERN.test(value) && !value.includes(ENCODED_WORD_PREFIX);
+}
+
 /** Returns the trimmed, lower-case address. Throws unless `input` is exactly one address. */
 export function parseEmailAddress(input: string): string {
   const email = input.trim();
-  if (!EMAIL_ADDRESS_PATTERN.test(email) || email.includes(ENCODED_WORD_PREFIX)) {
+  if (!isEmailAddress(email)) {
     throw new HttpError(
       'invalid_request',
       'body/email must be one address, as in name@example.com',

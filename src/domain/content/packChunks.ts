@@ -26,3 +26,15 @@ export function listPackChunks(manifest: PackManifest, isPremium: boolean): Chun
   });
   return deduplicateChunks(chunks);
 }
+
+export function excludeHashes(chunks: ChunkReference[], hashes: string[]): ChunkReference[] {
+  const excludedHashes = new Set(hashes);
+  return chunks.filter((chunk) => !excludedHashes.has(chunk.hash));
+}
+
+export function findQuestionChunk(
+  manifest: PackManifest,
+  { topicId, chunkNumber }: { topicId: string; chunkNumber: number },
+): ChunkReference | undefined {
+  return findTopic(manifest, topicId)?.questionChunks.find((chunk) => chunk.number === chunkNumber);
+}

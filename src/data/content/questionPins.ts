@@ -1,0 +1,90 @@
+import type { ChunkReference, QuestionReference } from '@certame/contract';
+
+import { splitIntoBatches } from '../../domain/content/chunkBatches';
+import { groupItems } from '../../domain/content/collections';
+import {
+  deduplicateChunks,
+  excludeHashes,
+  findTopic,
+  listHashes,
+} from '../../domain/content/packChunks';
+import type { ChunkCache } from './chunkCache';
+import type { ContentContext } from './contentContext';
+import { listPinnedHashes, readInstalledManifest, type PinSet } from './contentRecords';
+import type { IndexLoader, QuestionLocation } from './indexLoader';
+import { createTaskQueues } from './taskQueues';
+
+/** The manifest lists figures by topic; only inflating would reveal those of one question. */
+function listFigureChunks(locations: QuestionLocation[]): ChunkReference[] {
+  const topics = new Set(locations.map(({ manifest, topicId }) => findTopic(manifest, topicId)));
+  return deduplicateChunks([...topics].flatMap((topic) => topic?.figureChunks ?? []));
+}
+
+function buildPinSet(ownerId: string, locations: QuestionLocation[]): PinSet {
+  return {
+    ownerId,
+    questions: locations.map(({ questionId, topicId, chunkNumber, chunk }) => ({
+      id: questionId,
+      topicId,
+      chunkNumber,
+      hash: chunk.hash,
+    })),
+    figureHashes: listHashes(listFigureChunks(locations)),
+  };
+}
+
+/** A pin is a stored reference to a chunk, which exempts the chunk from garbage collection. */
+export function createQuestionPins(
+  { records, chunkStore }: ContentContext,
+  indexLoader: IndexLoader,
+  chunkCache: ChunkCache,
+) {
+  const ownerQueues = createTaskQueues();
+
+  /** Lists the chunks that `locations` need, except those that an installed pack guarantees. */
+  async function listUninstalledChunks(locations: QuestionLocation[]): Promise<ChunkReference[]> {
+    const uninstalledLocations: QuestionLocation[] = [];
+    for (const [manifest, group] of groupItems(locations, (location) => location.manifest)) {
+      const installedManifest = await readInstalledManifest(records, manifest.subjectId);
+      if (installedManifest?.body.version !== manifest.version) uninstalledLocations.push(...group);
+    }
+    const questionChunks = deduplicateChunks(uninstalledLocations.map(({ chunk }) => chunk));
+    return [...questionChunks, ...listFigureChunks(uninstalledLocations)];
+  }
+
+  async function storeMissingChunks(chunks: ChunkReference[]): Promise<void> {
+    for (const batch of splitIntoBatches(chunks)) {
+      const storedChunks = await chunkCache.readChunks(listHashes(batch));
+      const missingHashes = listHashes(excludeHashes(batch, listHashes(storedChunks)));
+      if (missingHashes.length > 0) await chunkCache.prefetchChunks(missingHashes);
+    }
+  }
+
+  async function replacePinSet(ownerId: string, nextPinSet: PinSet | null): Promise<void> {
+    const previousPinSet = records.pinSets.state
+      .getState()
+      .find((pinSet) => pinSet.ownerId === ownerId);
+    if (!previousPinSet && !nextPinSet) return;
+    await records.pinSets.updateValue((pinSets) => {
+      const otherPinSets = pinSets.filter((pinSet) => pinSet.ownerId !== ownerId);
+      return nextPinSet ? [nextPinSet, ...otherPinSets] : otherPinSets;
+    });
+    if (previousPinSet) await chunkStore.collectGarbage(listPinnedHashes(previousPinSet));
+  }
+
+  async function pinQuestions(ownerId: string, references: QuestionReference[]): Promise<void> {
+    const locations = await indexLoader.locateQuestions(references);
+    const pinSet = buildPinSet(ownerId, locations);
+    await chunkStore.retainChunks(listPinnedHashes(pinSet), async () => {
+      await storeMissingChunks(await listUninstalledChunks(locations));
+      await replacePinSet(ownerId, pinSet);
+    });
+  }
+
+  return {
+    pinQuestions: (ownerId: string, references: QuestionReference[]) =>
+      ownerQueues.enqueueTask(ownerId, () => pinQuestions(ownerId, references)),
+    unpinQuestions: (ownerId: string) =>
+      ownerQueues.enqueueTask(ownerId, () => replacePinSet(ownerId, null)),
+  };
+}

@@ -34,3 +34,19 @@ export function isConnectionError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'network_unavailable' || code === 'invalid_response';
 }
+
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** The operator can fix these, after which the same request succeeds. */
+const SERVER_CONFIGURATION_CODES: AppErrorCode[] = ['route_not_found', 'store_not_configured'];
+
+/** True when the API refused the request's content, so that a retry would be refused too. */
+export function isRejectionError(error: unknown): error is AppError {
+  if (!(error instanceof AppError) || error.status === undefined) return false;
+  if (SERVER_CONFIGURATION_CODES.includes(error.code)) return false;
+  return error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
+}
+
+/** The `catch` handler of a best-effort operation. */
+export function ignoreError(): null {
+  return null;
+}

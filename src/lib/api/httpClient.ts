@@ -10,6 +10,8 @@ export type HttpClientOptions = {
   baseUrl: string;
   /** Fixed for the client's lifetime, so one user's data is never sent with another's token. */
   token?: string;
+  /** Once aborted, the client sends no request and delivers no response. */
+  signal?: AbortSignal;
   onUnauthorized?: () => void;
 };
 
@@ -34,16 +36,23 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     baseURL: options.baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
+    signal: options.signal,
     validateStatus: null,
   });
 
+  function assertClientOpen({ url }: AxiosRequestConfig): void {
+    if (options.signal?.aborted) throw new AppError('request_cancelled', `Client aborted: ${url}`);
+  }
+
   async function fetchResponse(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
-    try {
-      return await axiosInstance.request(config);
-    } catch (error) {
+    // A request's own `signal` replaces the client's, so axios alone does not enforce the latter.
+    assertClientOpen(config);
+    const response = await axiosInstance.request<unknown>(config).catch((error: unknown) => {
       const code = isCancel(error) ? 'request_cancelled' : 'network_unavailable';
       throw new AppError(code, `No response for ${config.url}: ${String(error)}`);
-    }
+    });
+    assertClientOpen(config);
+    return response;
   }
 
   function readBody({ status, data, config }: AxiosResponse<unknown>): object {

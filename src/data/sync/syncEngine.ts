@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NetworkMonitor } from '../../lib/services/dataServices';
+import type { RepositoryDependencies } from '../repositoryDependencies';
+import type { UserRepositories } from '../userRepositories';
+import { openAttemptUploader } from './attemptUploader';
+import { openChangePuller } from './changePuller';
+import type { Uploader } from './syncedRecords';
+import { buildSyncState, type SyncResource, type SyncState } from './syncState';
+import { createTaskRunner } from './taskRunner';
+import type { UploadScheduler } from './uploadScheduler';
+
+/** Syncs by itself at launch, on reconnection and after a write. Failures go to `state`. */
+export type SyncEngine = {
+  state: StoreApi<SyncState>;
+  /** Uploads and pulls everything. Call it on foreground and on "sync now". Never rejects. */
+  syncNow: () => Promise<void>;
+  /** Call it on entering the background, where Android suspends timers. Never rejects. */
+  uploadNow: () => Promise<void>;
+};
+
+function listUploaders(repositories: UserRepositories): (Uploader & { resource: SyncResource })[] {
+  return [
+    { resource: 'note', ...repositories.notes.uploader },
+    { resource: 'report', ...repositories.reports.uploader },
+    { resource: 'mockExam', ...repositories.mockExams.uploader },
+    { resource: 'profile', ...repositories.profile.uploader },
+    { resource: 'receipt', ...repositories.entitlement.uploader },
+  ];
+}
+
+export async function startSyncEngine(
+  dependencies: RepositoryDependencies,
+  repositories: UserRepositories,
+  { network, scheduler }: { network: NetworkMonitor; scheduler: UploadScheduler },
+): Promise<SyncEngine & { stopSync: () => void }> {
+  const { progress, profile, entitlement, content, mockExams } = repositories;
+  const [attemptUploader, changePuller] = await Promise.all([
+    openAttemptUploader(dependencies, progress),
+    openChangePuller(dependencies, repositories),
+  ]);
+  const uploaders = listUploaders(repositories);
+  const uploadTasks = [
+    attemptUploader.uploadAttempts,
+    ...uploaders.map((uploader) => uploader.uploadRecords),
+  ];
+  const { runTask, ...runner } = createTaskRunner();
+  const connection = createStore<{ isConnected: boolean | null }>(() => ({ isConnected: null }));
+
+  async function uploadNow(): Promise<void> {
+    await runTask(mockExams.submitExpiredExams);
+    await Promise.all(uploadTasks.map(runTask));
+  }
+
+  async function syncRecords(): Promise<void> {
+    await uploadNow();
+    // The pull follows the uploads, so that it includes corrections to the questions just sent.
+    await runTask(changePuller.pullChanges);
+    await runTask(mockExams.pinSyncedExams);
+  }
+
+  async function syncNow(): Promise<void> {
+    await Promise.all([
+      syncRecords(),
+      runTask(profile.pullProfile),
+      runTask(entitlement.recheckEntitlement),
+      runTask(content.syncContent),
+    ]);
+  }
+
+  const readState = () =>
+    buildSyncState({
+      isConnected: connection.getState().isConnected !== false,
+      runner: runner.state.getState(),
+      unsentAnswerCount: progress.state.getState().unsentAttemptCount,
+      attemptRejections: attemptUploader.state.getState().rejections,
+      queues: uploaders.map(({ resource, queueState }) => ({ resource, ...queueState.getState() })),
+      lastSyncedAt: changePuller.state.getState().lastSyncedAt,
+    });
+  const state = createStore(readState);
+  const stateSources = [
+    connection,
+    runner.state,
+    progress.state,
+    attemptUploader.state,
+    changePuller.state,
+    ...uploaders.map((uploader) => uploader.queueState),
+  ];
+
+  const unsubscribeFunctions = [
+    ...stateSources.map((source) => source.subscribe(() => state.setState(readState()))),
+    entitlement.state.subscribe(({ access }, previous) => {
+      // Downloaded subjects now lack their premium guide sections.
+      if (previous.access === 'free' && access !== 'free') void runTask(content.syncContent);
+    }),
+    scheduler.startScheduler(() => {
+      if (connection.getState().isConnected) void uploadNow();
+    }),
+    // The monitor's first report starts the launch sync.
+    network.addListener((isConnected) => {
+      if (isConnected === connection.getState().isConnected) return;
+      runner.setRetriesPaused(!isConnected);
+      if (isConnected) void syncNow();
+      connection.setState({ isConnected });
+    }),
+  ];
+
+  return {
+    state,
+    syncNow,
+    uploadNow,
+    stopSync() {
+      runner.stopRunner();
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import type { Answer, MockExam } from '@certame/contract';
+
+import { clampAttemptSeconds } from '../attemptSeconds';
+import { getEditTimestamp } from '../editTime';
+
+export type MockExamDefinition = Pick<
+  MockExam,
+  'subjectIds' | 'boardIds' | 'timeLimitMin' | 'questions'
+>;
+
+export function createMockExam(
+  examId: string,
+  definition: MockExamDefinition,
+  now: Date,
+): MockExam {
+  return {
+    id: examId,
+    subjectIds: definition.subjectIds,
+    boardIds: definition.boardIds,
+    timeLimitMin: definition.timeLimitMin,
+    questions: definition.questions.map(({ id, subjectId, topicId, boardId }) => ({
+      id,
+      subjectId,
+      topicId,
+      boardId,
+    })),
+    answers: {},
+    secondsByQuestionId: {},
+    marked: [],
+    state: 'running',
+    startedAt: now.toISOString(),
+    editedAt: now.toISOString(),
+    submittedAt: null,
+    isAutoSubmitted: false,
+    score: null,
+  };
+}
+
+/** A null `answer` leaves the question blank. */
+export function setExamAnswer(
+  exam: MockExam,
+  questionId: string,
+  answer: Answer | null,
+  now: Date,
+): MockExam {
+  const { [questionId]: previousAnswer, ...otherAnswers } = exam.answers;
+  if (previousAnswer?.chosen === answer?.chosen) return exam;
+  return {
+    ...exam,
+    answers: answer ? { ...otherAnswers, [questionId]: answer } : otherAnswers,
+    editedAt: getEditTimestamp(now, exam.editedAt),
+  };
+}
+
+export function toggleExamMark(exam: MockExam, questionId: string): MockExam {
+  const marked = exam.marked.includes(questionId)
+    ? exam.marked.filter((markedId) => markedId !== questionId)
+    : [...exam.marked, questionId];
+  return { ...exam, marked };
+}
+
+/** `seconds` is the total over all visits to the question. */
+export function setExamSeconds(exam: MockExam, questionId: string, seconds: number): MockExam {
+  const reading = { [questionId]: clampAttemptSeconds(seconds) };
+  return { ...exam, secondsByQuestionId: { ...exam.secondsByQuestionId, ...reading } };
+}

@@ -14,7 +14,7 @@ import type { ProgressRepository } from './progress/progressRepository';
 import type { ReportRepository } from './reports/reportRepository';
 import type { RepositoryDependencies } from './repositoryDependencies';
 import { createClosableStorage } from './storage/closableStorage';
-import { createContentScope, createDeviceScope, createUserScope } from './storage/storageScopes';
+import { createDeviceScope, createUserScope } from './storage/storageScopes';
 import { startSyncEngine, type SyncEngine } from './sync/syncEngine';
 import { createUploadScheduler } from './sync/uploadScheduler';
 import { openUserRepositories } from './userRepositories';
@@ -64,12 +64,7 @@ export async function openUserSession(
     scheduleUpload: scheduler.scheduleUpload,
   };
 
-  const content = await openContentRepository({
-    storage: createContentScope(storage),
-    api,
-    crypto,
-    clock,
-  });
+  const content = await openContentRepository({ storage, api, crypto, clock });
   const repositories = await openUserRepositories(dependencies, content, billing, profile);
   const sync = await startSyncEngine(dependencies, repositories, { network, scheduler });
 

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { QuestionReference } from '@certame/contract';
@@ -36,13 +35,11 @@ export async function openPracticeSessionRepository(
   const { userId, content, crypto, clock, scheduleUpload } = dependencies;
   const { state, updateSessions, saveAnswer } = await openPracticeSessionStore(dependencies);
   const pinOwnerId = `${userId}_practice`;
-  const pinMutex = new Mutex();
   const releasePins = () => content.unpinQuestions(pinOwnerId);
 
   /** Runs in the background. If it fails, the questions still load on demand. */
   function updatePins(session: PracticeSession, operation: () => Promise<void>): void {
-    if (getSessionSlot(session) === 'resumable')
-      pinMutex.runExclusive(operation).catch(ignoreError);
+    if (getSessionSlot(session) === 'resumable') operation().catch(ignoreError);
   }
 
   function updateSession(

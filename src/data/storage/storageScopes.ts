@@ -5,10 +5,6 @@ export function createDeviceScope(storage: KeyValueStorage): ScopedStorage {
   return createScopedStorage(storage, 'device');
 }
 
-export function createContentScope(storage: KeyValueStorage): ScopedStorage {
-  return createScopedStorage(storage, 'content');
-}
-
 export function createUserScope(storage: KeyValueStorage, userId: string): ScopedStorage {
   return createScopedStorage(storage, `users/${userId}`);
 }

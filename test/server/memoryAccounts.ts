@@ -8,7 +8,7 @@ import {
 } from '@certame/contract/schemas';
 
 import type { Clock } from '../../src/lib/services/dataServices';
-import { clampTimestamp } from './clampTimestamp';
+import { createEditTimes } from './editTimes';
 import { createMemorySignInCodes } from './memorySignInCodes';
 import { RouteError, validateInput, type ProtectedRoutes, type PublicRoutes } from './routing';
 
@@ -22,6 +22,7 @@ function normalizeEmail(input: string): string {
 
 export function createMemoryAccounts(clock: Clock, onAccountDeleted: (userId: string) => void) {
   const { sendCode, consumeCode, ...codeControls } = createMemorySignInCodes(clock);
+  const { clampEditTime } = createEditTimes(clock);
   const profiles = new Map<string, Profile>();
   const userIdsByToken = new Map<string, string>();
 
@@ -95,9 +96,9 @@ export function createMemoryAccounts(clock: Clock, onAccountDeleted: (userId: st
     'PUT /profile': ({ body }, userId) => {
       const edit = validateInput(ProfileEditSchema, body);
       const { displayName, level, examDate, dailyGoal } = edit;
-      const updatedAt = clampTimestamp(edit.updatedAt, clock);
+      const updatedAt = clampEditTime(userId, edit);
       const profile = getProfile(userId);
-      if (updatedAt >= profile.updatedAt) {
+      if (profile.level === null || updatedAt > profile.updatedAt) {
         profiles.set(userId, { ...profile, displayName, level, examDate, dailyGoal, updatedAt });
       }
       return getProfile(userId);

@@ -16,8 +16,8 @@ import {
 
 import type { Clock } from '../../src/lib/services/dataServices';
 import { buildSyncPage } from './buildSyncPage';
-import { clampTimestamp } from './clampTimestamp';
 import { getPublishedQuestion, type ContentState } from './contentState';
+import { createEditTimes } from './editTimes';
 import { RouteError, validateInput, type ProtectedRoutes } from './routing';
 import { createUserRecords, type UserRecords } from './userRecords';
 
@@ -30,7 +30,8 @@ function assertPathId(pathId: string, expectedId: string): void {
 function saveMockExam({ attempts, mockExams }: UserRecords, exam: MockExam): MockExam {
   const storedExam = mockExams.findRow(exam.id);
   if (storedExam) {
-    if (!shouldReplaceMockExam(storedExam, exam)) return storedExam;
+    const isRetry = JSON.stringify(storedExam) === JSON.stringify(exam);
+    if (isRetry || !shouldReplaceMockExam(storedExam, exam)) return storedExam;
     listMockAttempts(storedExam).forEach(({ id }) => attempts.deleteRow(id));
   }
   listMockAttempts(exam).forEach(attempts.saveRow);
@@ -39,12 +40,17 @@ function saveMockExam({ attempts, mockExams }: UserRecords, exam: MockExam): Moc
 }
 
 export function createMemoryProgress(content: ContentState, clock: Clock) {
+  const { clampEditTime } = createEditTimes(clock);
   const recordsByUserId = new Map<string, UserRecords>();
 
   function getRecords(userId: string): UserRecords {
     const records = recordsByUserId.get(userId) ?? createUserRecords();
     recordsByUserId.set(userId, records);
     return records;
+  }
+
+  function assertQuestionExists(questionId: string): void {
+    getPublishedQuestion(content, questionId);
   }
 
   function saveAttempts({ attempts }: UserRecords, uploads: AttemptUpload[]): AttemptBatchResult {
@@ -68,10 +74,10 @@ export function createMemoryProgress(content: ContentState, clock: Clock) {
       const edit = validateInput(NoteEditSchema, body);
       assertPathId(id, buildNoteId(userId, edit.questionId));
       const { subjectId, topicId } = getPublishedQuestion(content, edit.questionId);
-      const updatedAt = clampTimestamp(edit.updatedAt, clock);
+      const updatedAt = clampEditTime(userId, edit);
       const { notes } = getRecords(userId);
       const storedNote = notes.findRow(id);
-      if (storedNote && storedNote.updatedAt > updatedAt) return storedNote;
+      if (storedNote && storedNote.updatedAt >= updatedAt) return storedNote;
       const text = edit.isDeleted ? '' : edit.text;
       const note = { ...edit, id, subjectId, topicId, text, updatedAt };
       notes.saveRow(note);
@@ -80,11 +86,12 @@ export function createMemoryProgress(content: ContentState, clock: Clock) {
     'PUT /mock-exams/:id': ({ body, pathId }, userId) => {
       const exam = validateInput(MockExamSchema, body);
       assertPathId(pathId, exam.id);
+      exam.questions.forEach(({ id }) => assertQuestionExists(id));
       return saveMockExam(getRecords(userId), exam);
     },
     'POST /reports': ({ body }, userId) => {
       const report = validateInput(ContentReportSchema, body);
-      getPublishedQuestion(content, report.questionId);
+      assertQuestionExists(report.questionId);
       getRecords(userId).reports.set(report.id, report);
       return {};
     },

@@ -1,4 +1,4 @@
-import { parseEmailAddress } from '../auth/parseEmailAddress';
+import { parseEmailAddress } from '../auth/emailAddress';
 import type { Database } from '../database/createDatabase';
 
 const DAY_DURATION_MS = 24 * 60 * 60 * 1000;

@@ -122,6 +122,7 @@ async function createContentTables(database: Kysely<unknown>): Promise<void> {
       is_premium boolean not null,
       primary key (hash, subject_id)
     );
+    create index pack_chunks_by_subject on pack_chunks (subject_id);
 
     create table catalog (body text not null, etag text not null);
     create unique index catalog_single_row on catalog ((true));

@@ -1,0 +1,82 @@
+import {
+  CatalogSchema,
+  ChunkBatchSchema,
+  ChunkQuerySchema,
+  IdParamsSchema,
+  PackManifestSchema,
+  SearchPageSchema,
+  SearchQuerySchema,
+} from '@certame/contract/schemas';
+import type { FastifyReply } from 'fastify';
+import { Type } from 'typebox';
+
+import { HttpError } from '../http/httpError';
+import type { RoutePlugin } from '../http/routePlugin';
+import { readCatalog, readManifest, type ConditionalDocument } from './documents';
+import { readChunks } from './readChunks';
+import { searchQuestions } from './search/searchQuestions';
+
+const NotModifiedSchema = Type.Null({ description: 'If-None-Match has the current ETag' });
+
+function sendDocument(reply: FastifyReply, { etag, body }: ConditionalDocument): FastifyReply {
+  reply.header('etag', etag).header('cache-control', 'private, no-cache');
+  return body === null ? reply.status(304).send() : reply.type('application/json').send(body);
+}
+
+export const contentRoutes: RoutePlugin = (server, { database }) => {
+  server.get(
+    '/subjects',
+    {
+      schema: {
+        summary: 'List the subjects, with their versions and topics, and the boards',
+        response: { 200: CatalogSchema, 304: NotModifiedSchema },
+      },
+    },
+    async ({ headers }, reply) =>
+      sendDocument(reply, await readCatalog(database, headers['if-none-match'])),
+  );
+
+  server.get(
+    '/subjects/:id/pack',
+    {
+      schema: {
+        summary: "Get the manifest of a subject's chunks",
+        params: IdParamsSchema,
+        response: { 200: PackManifestSchema, 304: NotModifiedSchema },
+      },
+    },
+    async ({ headers, params }, reply) => {
+      const manifest = await readManifest(database, params.id, headers['if-none-match']);
+      if (!manifest) throw new HttpError('subject_not_found', `Unknown subject id ${params.id}`);
+      return sendDocument(reply, manifest);
+    },
+  );
+
+  server.get(
+    '/chunks',
+    {
+      schema: {
+        summary: 'Get a batch of chunks by their comma-separated hashes',
+        querystring: ChunkQuerySchema,
+        response: { 200: ChunkBatchSchema },
+      },
+    },
+    async ({ query, userId }, reply) => {
+      // The app stores chunks itself, and must be able to delete the premium ones.
+      reply.header('cache-control', 'no-store');
+      return { chunks: await readChunks(database, userId, query.hashes.split(',')) };
+    },
+  );
+
+  server.get(
+    '/questions/search',
+    {
+      schema: {
+        summary: 'Search question stems by keyword, newest first',
+        querystring: SearchQuerySchema,
+        response: { 200: SearchPageSchema },
+      },
+    },
+    ({ query }) => searchQuestions(database, query),
+  );
+};

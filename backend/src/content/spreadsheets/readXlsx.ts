@@ -1,0 +1,35 @@
+import { stat } from 'node:fs/promises';
+
+import readExcelFile from 'read-excel-file/node';
+
+/** A workbook is read into memory whole, unlike a CSV file. */
+const MAX_XLSX_BYTES = 15_000_000;
+
+/**
+ * A date or a fractional number stays unconverted: its display format is unknown, so `0.5` could
+ * be `50%`, `1/2` or `R$ 0,50`.
+ */
+export type CellValue = string | number | Date;
+
+function convertCell(value: unknown): CellValue {
+  if (typeof value === 'boolean') return value ? 'VERDADEIRO' : 'FALSO';
+  if (typeof value === 'number') return Number.isSafeInteger(value) ? String(value) : value;
+  if (typeof value === 'string' || value instanceof Date) return value;
+  return '';
+}
+
+export async function readXlsxSheets(
+  filePath: string,
+): Promise<{ name: string; records: CellValue[][] }[]> {
+  const { size } = await stat(filePath);
+  if (size > MAX_XLSX_BYTES) {
+    throw new Error(
+      `the file has ${size} bytes; the XLSX limit is ${MAX_XLSX_BYTES}. Save it as CSV`,
+    );
+  }
+  const sheets = await readExcelFile(filePath);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    records: data.map((record) => record.map(convertCell)),
+  }));
+}

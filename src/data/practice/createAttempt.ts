@@ -1,6 +1,6 @@
 import type { Attempt, AttemptContext, OptionKey, Question } from '@certame/contract';
 
-import { clampAttemptSeconds } from '../../domain/attemptSeconds';
+import { clampAttemptSeconds } from '../../domain/progress/answer';
 import type { StudyDependencies } from '../repositoryDependencies';
 
 /** `seconds` is the question's whole timer reading. */

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { QuestionReference } from '@certame/contract';
 
-import { clampAttemptSeconds } from '../../domain/attemptSeconds';
+import { clampAttemptSeconds } from '../../domain/progress/answer';
 import {
   createPracticeSession,
   getSessionSlot,

@@ -1,7 +1,7 @@
 import type { Answer, MockExam } from '@certame/contract';
 
-import { clampAttemptSeconds } from '../attemptSeconds';
 import { getEditTimestamp } from '../editTime';
+import { clampAttemptSeconds } from '../progress/answer';
 
 export type MockExamDefinition = Pick<
   MockExam,

@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Attempt, LocalDate, QuestionUpdate } from '@certame/contract';
 
+import { openProgressRepository } from '../../src/data/progress/progressRepository';
+import { createScopedStorage } from '../../src/data/storage/scopedStorage';
 import { EMPTY_SUMMARY, updateSummary } from '../../src/domain/progress/progressSummary';
 import { reduceAttempts } from '../../src/domain/progress/questionProgress';
+import { createMemoryStorage } from '../fakes/memoryStorage';
 
 /** A correct attempt of `buildQuestion()` with a unique id, at noon in São Paulo on `localDate`. */
 export function buildAttempt(overrides: Partial<Attempt> = {}): Attempt {
@@ -47,6 +50,22 @@ export function buildQuestionUpdate(overrides: Partial<QuestionUpdate> = {}): Qu
   };
 }
 
+/** The last page of a sync. */
+export function buildSyncedChanges(attempts: Attempt[], questionUpdates: QuestionUpdate[] = []) {
+  return { attempts, questionUpdates, hasMore: false };
+}
+
+/** Opening the same `storage` again simulates a restart. */
+export function openTestProgress({
+  storage = createMemoryStorage(),
+  now = '2027-01-11T15:00:00.000Z',
+} = {}) {
+  return openProgressRepository({
+    storage: createScopedStorage(storage, 'progress'),
+    clock: { getNow: () => new Date(now) },
+  });
+}
+
 /** Reduces a whole log in memory. The last of a question's `updates` applies. */
 export function replayAttempts(attempts: Attempt[], updates: QuestionUpdate[] = []) {
   const updatesById = new Map(updates.map((update) => [update.id, update]));
@@ -57,8 +76,7 @@ export function replayAttempts(attempts: Attempt[], updates: QuestionUpdate[] = 
     attemptsByQuestionId.set(attempt.questionId, questionAttempts);
   }
   const questions = [...attemptsByQuestionId].flatMap(
-    ([id, questionAttempts]) =>
-      reduceAttempts(undefined, questionAttempts, updatesById.get(id)) ?? [],
+    ([id, questionAttempts]) => reduceAttempts(questionAttempts, updatesById.get(id)) ?? [],
   );
   const changes = questions.map((next) => ({ previous: undefined, next }));
   return { summary: updateSummary(EMPTY_SUMMARY, attempts, changes), questions };

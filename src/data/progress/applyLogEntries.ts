@@ -93,7 +93,7 @@ export async function applyLogEntries(
   for (const { previousProgress, indexRow, attempts, isReplayRequired } of questionsById.values()) {
     data.questionIndex.setRow(indexRow);
     const initialProgress = isReplayRequired ? undefined : previousProgress;
-    const progress = reduceAttempts(initialProgress, attempts, indexRow.update ?? undefined);
+    const progress = reduceAttempts(attempts, indexRow.update ?? undefined, initialProgress);
     if (!progress) continue;
     data.questionProgress.setRow(progress);
     changes.push({ previous: previousProgress, next: progress });

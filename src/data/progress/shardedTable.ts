@@ -1,14 +1,13 @@
 import type { ScopedStorage } from '../storage/scopedStorage';
 import { readNumberedValues } from './readNumberedValues';
 
-/** Keeps a shard near 4 kB at 50,000 attempts, so that an answer reads and writes very little. */
+/** A prime, for an even distribution. A shard is about 4 kB at 50,000 attempts. */
 const SHARD_COUNT = 1021;
 
 type Row = { id: string };
-type Shard<TableRow> = Map<string, TableRow>;
 
-/** Field names are stored once per shard, which makes it less than half as large. */
-type StoredShard<TableRow> = { fieldNames: (keyof TableRow)[]; rows: unknown[][] };
+/** One array per field. It is half the size of an array of rows, and faster to parse. */
+type Shard = { id: string[] } & Record<string, unknown[]>;
 
 /** Rows by id. A shard is read on first use, and changes stay in memory until it is saved. */
 export type ShardedTable<TableRow> = {
@@ -28,22 +27,19 @@ function getShardNumber(id: string): number {
   return hash;
 }
 
-function encodeShard<TableRow extends Row>(shard: Shard<TableRow>): StoredShard<TableRow> {
-  const rows = [...shard.values()];
-  const fieldNames = Object.keys(rows[0] ?? {}) as (keyof TableRow)[];
-  return { fieldNames, rows: rows.map((row) => fieldNames.map((fieldName) => row[fieldName])) };
+function readRow(shard: Shard, rowIndex: number): Record<string, unknown> {
+  const row: Record<string, unknown> = {};
+  for (const fieldName in shard) row[fieldName] = shard[fieldName]?.[rowIndex];
+  return row;
 }
 
-function decodeShard<TableRow extends Row>({ fieldNames, rows }: StoredShard<TableRow>) {
-  const shard: Shard<TableRow> = new Map();
-  for (const values of rows) {
-    const row = {} as TableRow;
-    fieldNames.forEach((fieldName, index) => {
-      row[fieldName] = values[index] as TableRow[keyof TableRow];
-    });
-    shard.set(row.id, row);
+function writeRow(shard: Shard, row: Row & Record<string, unknown>): void {
+  const existingIndex = shard.id.indexOf(row.id);
+  const rowIndex = existingIndex === -1 ? shard.id.length : existingIndex;
+  for (const fieldName in row) {
+    shard[fieldName] ??= [];
+    shard[fieldName][rowIndex] = row[fieldName];
   }
-  return shard;
 }
 
 /** A shard absent from `storedShardNumbers` is empty, whatever `storage` holds at its key. */
@@ -52,45 +48,55 @@ export function openShardedTable<TableRow extends Row>(
   storedShardNumbers: number[],
 ): ShardedTable<TableRow> {
   const unreadShardNumbers = new Set(storedShardNumbers);
-  const loadedShards = new Map<number, Shard<TableRow>>();
-  const modifiedShards = new Map<number, Shard<TableRow>>();
+  const loadedShards = new Map<number, Shard>();
+  const modifiedShards = new Map<number, Shard>();
+  let allRowsById: Map<string, TableRow> | undefined;
 
-  async function loadShards(shardNumbers: Set<number>): Promise<void> {
-    const numbersToRead = [...shardNumbers].filter((number) => unreadShardNumbers.has(number));
-    const storedShards = await readNumberedValues<StoredShard<TableRow>>(storage, numbersToRead);
-    for (const [shardNumber, storedShard] of storedShards) {
-      loadedShards.set(shardNumber, decodeShard(storedShard));
+  async function loadShards(shardNumbers: number[]): Promise<void> {
+    const numbersToRead = new Set(shardNumbers.filter((number) => unreadShardNumbers.has(number)));
+    const shards = await readNumberedValues<Shard>(storage, [...numbersToRead]);
+    for (const [shardNumber, shard] of shards) {
+      loadedShards.set(shardNumber, shard);
       unreadShardNumbers.delete(shardNumber);
     }
   }
 
+  async function readAllRows(): Promise<Map<string, TableRow>> {
+    await loadShards([...unreadShardNumbers]);
+    const rowsById = new Map<string, TableRow>();
+    for (const shard of loadedShards.values()) {
+      shard.id.forEach((id, rowIndex) => rowsById.set(id, readRow(shard, rowIndex) as TableRow));
+    }
+    return rowsById;
+  }
+
   return {
     async loadRows(ids) {
-      await loadShards(new Set(ids.map(getShardNumber)));
+      if (unreadShardNumbers.size > 0) await loadShards(ids.map(getShardNumber));
       const rowsById = new Map<string, TableRow>();
       for (const id of ids) {
-        const row = loadedShards.get(getShardNumber(id))?.get(id);
-        if (row) rowsById.set(id, row);
+        const shard = loadedShards.get(getShardNumber(id));
+        if (!shard) continue;
+        const rowIndex = shard.id.indexOf(id);
+        if (rowIndex !== -1) rowsById.set(id, readRow(shard, rowIndex) as TableRow);
       }
       return rowsById;
     },
     async loadAllRows() {
-      await loadShards(unreadShardNumbers);
-      return [...loadedShards.values()].flatMap((shard) => [...shard.values()]);
+      allRowsById ??= await readAllRows();
+      return [...allRowsById.values()];
     },
     setRow(row) {
       const shardNumber = getShardNumber(row.id);
-      const shard = loadedShards.get(shardNumber) ?? new Map<string, TableRow>();
-      shard.set(row.id, row);
+      const shard = loadedShards.get(shardNumber) ?? { id: [] };
+      writeRow(shard, row);
       loadedShards.set(shardNumber, shard);
       modifiedShards.set(shardNumber, shard);
+      allRowsById?.set(row.id, row);
     },
     async saveModifiedShards() {
       await storage.writeTextBatch(
-        [...modifiedShards].map(([shardNumber, shard]) => [
-          String(shardNumber),
-          JSON.stringify(encodeShard(shard)),
-        ]),
+        [...modifiedShards].map(([number, shard]) => [String(number), JSON.stringify(shard)]),
       );
       modifiedShards.clear();
       return [...unreadShardNumbers, ...loadedShards.keys()];

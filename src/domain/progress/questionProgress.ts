@@ -42,9 +42,9 @@ function applyAttempt(
 
 /** Sorts the `attempts` of one question and reduces them, starting from `initialProgress`. */
 export function reduceAttempts(
-  initialProgress: QuestionProgress | undefined,
   attempts: Attempt[],
-  update: QuestionUpdate | undefined,
+  update?: QuestionUpdate,
+  initialProgress?: QuestionProgress,
 ): QuestionProgress | undefined {
   return [...attempts]
     .sort(compareAttempts)

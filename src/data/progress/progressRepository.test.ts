@@ -9,7 +9,7 @@ import {
   buildSyncedChanges,
   openTestProgress,
 } from '../../../test/builders/progressBuilders';
-import { countAttemptsOnDate } from '../../domain/progress/dailyCounts';
+import { countAttemptsOnDate } from '../../domain/progress/dailyAttempts';
 import { listNotebookEntries } from '../../domain/progress/errorNotebook';
 import { listDueQuestions } from '../../domain/progress/reviewQueue';
 import type { ProgressRepository } from './progressRepository';

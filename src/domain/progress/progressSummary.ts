@@ -1,7 +1,8 @@
-import type { Attempt, LocalDate } from '@certame/contract';
+import type { Attempt } from '@certame/contract';
 
 import { compareStrings } from './attemptOrder';
 import { EMPTY_TOTALS, addTotals, getQuestionTotals, type AttemptTotals } from './attemptTotals';
+import { addToDateCount, type DateCounts } from './dateCounts';
 import type { QuestionProgress } from './questionProgress';
 
 const RECENT_ATTEMPT_COUNT = 50;
@@ -14,9 +15,9 @@ export type ProgressSummary = {
   totalsBySubjectId: Map<string, AttemptTotals>;
   totalsByTopicId: Map<string, TopicTotals>;
   totalsByBoardId: Map<string, AttemptTotals>;
-  cardCountByDueDate: Map<LocalDate, number>;
+  cardCountByDueDate: DateCounts;
   /** Includes annulled questions: an annulment does not undo a daily goal. */
-  attemptCountByDate: Map<LocalDate, number>;
+  attemptCountByDate: DateCounts;
   /** Oldest first. Includes annulled questions: their duration is still a valid sample. */
   recentAttempts: RecentAttempt[];
 };
@@ -32,19 +33,13 @@ export const EMPTY_SUMMARY: ProgressSummary = {
   recentAttempts: [],
 };
 
-// Entries that reach zero are deleted, so that the summary does not depend on the order of changes.
-function addToCount(counts: Map<LocalDate, number>, date: LocalDate, delta: number): void {
-  const count = (counts.get(date) ?? 0) + delta;
-  if (count === 0) counts.delete(date);
-  else counts.set(date, count);
-}
-
 function addToTotals<Totals extends AttemptTotals>(
   totalsById: Map<string, Totals>,
   id: string,
   delta: Totals,
 ): void {
   const totals = addTotals(totalsById.get(id) ?? EMPTY_TOTALS, delta);
+  // An empty entry would make the summary depend on the order of changes.
   if (totals.attemptCount === 0) totalsById.delete(id);
   else totalsById.set(id, { ...delta, ...totals });
 }
@@ -56,7 +51,7 @@ function addQuestion(draft: ProgressSummary, question: QuestionProgress, sign: 1
   addToTotals(draft.totalsBySubjectId, subjectId, delta);
   addToTotals(draft.totalsByTopicId, topicId, { ...delta, subjectId });
   addToTotals(draft.totalsByBoardId, boardId, delta);
-  if (card && status === 'active') addToCount(draft.cardCountByDueDate, card.dueDate, sign);
+  if (card && status === 'active') addToDateCount(draft.cardCountByDueDate, card.dueDate, sign);
 }
 
 function mergeRecentAttempts(recentAttempts: RecentAttempt[], newAttempts: Attempt[]) {
@@ -89,7 +84,7 @@ export function updateSummary(
     attemptCountByDate: new Map(summary.attemptCountByDate),
     recentAttempts: mergeRecentAttempts(summary.recentAttempts, newAttempts),
   };
-  for (const { localDate } of newAttempts) addToCount(draft.attemptCountByDate, localDate, 1);
+  for (const { localDate } of newAttempts) addToDateCount(draft.attemptCountByDate, localDate, 1);
   for (const { previous, next } of changes) {
     if (previous) addQuestion(draft, previous, -1);
     addQuestion(draft, next, 1);

@@ -2,7 +2,7 @@ import type { LocalDate } from '@certame/contract';
 
 import { addCalendarDays } from '../localDate';
 import { compareStrings } from './attemptOrder';
-import { listDailyCounts, type DailyCount } from './dailyCounts';
+import { listDailyCounts, sumDateCounts, type DailyCount } from './dateCounts';
 import type { ProgressSummary } from './progressSummary';
 import type { QuestionProgress } from './questionProgress';
 import type { ReviewCard } from './reviewCard';
@@ -30,11 +30,7 @@ export function listDueQuestions(questions: QuestionProgress[], today: LocalDate
 
 /** Equals the length of `listDueQuestions`, without loading the questions. */
 export function countDueCards(summary: ProgressSummary, today: LocalDate): number {
-  let dueCount = 0;
-  for (const [dueDate, cardCount] of summary.cardCountByDueDate) {
-    if (dueDate <= today) dueCount += cardCount;
-  }
-  return dueCount;
+  return sumDateCounts(summary.cardCountByDueDate, today);
 }
 
 /** Returns the number of cards that become due on each of the 7 days after `today`. */

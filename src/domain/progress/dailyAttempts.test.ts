@@ -6,7 +6,7 @@ import {
   buildQuestionUpdate,
   replayAttempts,
 } from '../../../test/builders/progressBuilders';
-import { countAttemptsOnDate, listDailyAttemptCounts } from './dailyCounts';
+import { countAttemptsOnDate, listDailyAttemptCounts } from './dailyAttempts';
 import { EMPTY_SUMMARY } from './progressSummary';
 
 it('counts every attempt of a repeated question', () => {

@@ -1,4 +1,4 @@
-import type { Catalog, ChunkReference, PackManifest } from '@certame/contract';
+import type { Catalog, ChunkReference, PackManifest, QuestionReference } from '@certame/contract';
 
 import { listHashes, listPackChunks } from '../../domain/content/packChunks';
 import type { Tagged } from '../../lib/api/httpClient';
@@ -7,7 +7,7 @@ import { openStoredValue } from '../storage/storedValue';
 import type { InstalledPack } from './contentTypes';
 import { createDocumentStore } from './documentStore';
 
-export type PinnedQuestion = { id: string; topicId: string; chunkNumber: number; hash: string };
+export type PinnedQuestion = QuestionReference & { chunkNumber: number; hash: string };
 export type PinSet = { ownerId: string; questions: PinnedQuestion[]; figureHashes: string[] };
 
 /** Opens everything that the repository stores, apart from the chunks themselves. */

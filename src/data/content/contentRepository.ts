@@ -58,7 +58,7 @@ export async function openContentRepository(
   const indexLoader = createIndexLoader(context, manifestLoader, chunkCache);
   const questionLoader = createQuestionLoader(context, manifestLoader, indexLoader, chunkCache);
   const guideLoader = createGuideLoader(context, manifestLoader, chunkCache);
-  const questionPins = createQuestionPins(context, indexLoader, chunkCache);
+  const questionPins = createQuestionPins(context, manifestLoader, indexLoader, chunkCache);
   const { setPremiumAccess } = createPremiumContent(context, downloadManager, chunkCache);
   const { refreshCachedManifests, retryOnStaleManifest } = manifestLoader;
 
@@ -70,7 +70,11 @@ export async function openContentRepository(
     },
     async syncContent() {
       await updateCatalog();
-      const tasks = [...downloadManager.syncDownloads(), refreshCachedManifests()];
+      const tasks = [
+        ...downloadManager.syncDownloads(),
+        refreshCachedManifests().then(questionPins.fetchCorrections),
+      ];
+      // Every task ends before the first failure is reported.
       await Promise.allSettled(tasks);
       await Promise.all(tasks);
     },

@@ -1,11 +1,12 @@
 import { Mutex } from 'async-mutex';
 
-import type { PackManifest } from '@certame/contract';
+import type { ChunkReference, PackManifest } from '@certame/contract';
 
+import { findQuestionChunk } from '../../domain/content/packChunks';
 import type { Tagged } from '../../lib/api/httpClient';
 import { getErrorCode, ignoreError } from '../../lib/appError';
 import { findSubject, incrementRevision, type ContentContext } from './contentContext';
-import { readInstalledManifest } from './contentRecords';
+import { readInstalledManifest, type PinnedQuestion } from './contentRecords';
 
 const MAX_CACHED_MANIFEST_COUNT = 20;
 
@@ -66,6 +67,13 @@ export function createManifestLoader({ state, records, client }: ContentContext)
     return (await readManifest(subjectId)) ?? fetchManifest(subjectId);
   }
 
+  /** Resolves to the chunk that has replaced the pinned one in the stored manifest, if any. */
+  async function findReplacementChunk(pin: PinnedQuestion): Promise<ChunkReference | null> {
+    const manifest = await readManifest(pin.subjectId);
+    const chunk = manifest && findQuestionChunk(manifest, pin);
+    return chunk && chunk.hash !== pin.hash ? chunk : null;
+  }
+
   /** Refetches the manifests and retries once when the server has deleted a replaced chunk. */
   async function retryOnStaleManifest<Result>(
     subjectIds: string[],
@@ -93,7 +101,7 @@ export function createManifestLoader({ state, records, client }: ContentContext)
   }
 
   return {
-    readManifest,
+    findReplacementChunk,
     fetchManifest,
     loadManifest,
     retryOnStaleManifest,

@@ -6,7 +6,6 @@ import {
   type QuestionReference,
 } from '@certame/contract';
 
-import { findQuestionChunk } from '../../domain/content/packChunks';
 import type { ChunkCache } from './chunkCache';
 import { decodeJsonChunk, decodeQuestionChunk } from './chunkDecoders';
 import { createChunkLoader } from './chunkLoader';
@@ -44,10 +43,9 @@ export function createQuestionLoader(
   }
 
   /** Resolves to a newer version of the pinned question when one is stored. It never fetches. */
-  async function readCorrection(subjectId: string, pin: PinnedQuestion): Promise<Question | null> {
-    const manifest = await manifestLoader.readManifest(subjectId);
-    const chunk = manifest && findQuestionChunk(manifest, pin);
-    if (!chunk || chunk.hash === pin.hash) return null;
+  async function readCorrection(pin: PinnedQuestion): Promise<Question | null> {
+    const chunk = await manifestLoader.findReplacementChunk(pin);
+    if (!chunk) return null;
     const storedChunks = await chunkStore.readChunks([chunk.hash]);
     return storedChunks.length > 0 ? loadFromChunk(chunk, pin.id) : null;
   }
@@ -58,7 +56,7 @@ export function createQuestionLoader(
       .flatMap((pinSet) => pinSet.questions)
       .find(({ id }) => id === reference.id);
     if (pin) {
-      const correction = await readCorrection(reference.subjectId, pin);
+      const correction = await readCorrection(pin);
       return correction ?? loadFromChunk(buildChunkReference(pin.hash), pin.id);
     }
     const [location] = await indexLoader.locateQuestions([reference]);

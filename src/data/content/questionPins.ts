@@ -12,6 +12,7 @@ import type { ChunkCache } from './chunkCache';
 import type { ContentContext } from './contentContext';
 import { listPinnedHashes, readInstalledManifest, type PinSet } from './contentRecords';
 import type { IndexLoader, QuestionLocation } from './indexLoader';
+import type { ManifestLoader } from './manifestLoader';
 import { createTaskQueues } from './taskQueues';
 
 /** The manifest lists figures by topic; only inflating would reveal those of one question. */
@@ -23,8 +24,9 @@ function listFigureChunks(locations: QuestionLocation[]): ChunkReference[] {
 function buildPinSet(ownerId: string, locations: QuestionLocation[]): PinSet {
   return {
     ownerId,
-    questions: locations.map(({ questionId, topicId, chunkNumber, chunk }) => ({
+    questions: locations.map(({ questionId, manifest, topicId, chunkNumber, chunk }) => ({
       id: questionId,
+      subjectId: manifest.subjectId,
       topicId,
       chunkNumber,
       hash: chunk.hash,
@@ -36,6 +38,7 @@ function buildPinSet(ownerId: string, locations: QuestionLocation[]): PinSet {
 /** A pin is a stored reference to a chunk, which exempts the chunk from garbage collection. */
 export function createQuestionPins(
   { records, chunkStore }: ContentContext,
+  manifestLoader: ManifestLoader,
   indexLoader: IndexLoader,
   chunkCache: ChunkCache,
 ) {
@@ -81,7 +84,15 @@ export function createQuestionPins(
     });
   }
 
+  /** Caches the newer versions of pinned chunks, because loading a pinned question never fetches. */
+  async function fetchCorrections(): Promise<void> {
+    const pins = records.pinSets.state.getState().flatMap((pinSet) => pinSet.questions);
+    const chunks = await Promise.all(pins.map(manifestLoader.findReplacementChunk));
+    await storeMissingChunks(deduplicateChunks(chunks.filter((chunk) => chunk !== null)));
+  }
+
   return {
+    fetchCorrections,
     pinQuestions: (ownerId: string, references: QuestionReference[]) =>
       ownerQueues.enqueueTask(ownerId, () => pinQuestions(ownerId, references)),
     unpinQuestions: (ownerId: string) =>

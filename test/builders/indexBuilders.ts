@@ -1,0 +1,17 @@
+import { MAX_QUESTIONS_PER_CHUNK, type IndexChunk, type Question } from '@certame/contract';
+
+import { encodeIndexChunk } from '../../backend/src/content/chunks/encodeChunks';
+import { groupItems } from '../../src/domain/content/collections';
+import { getCell, type QuestionIndex } from '../../src/domain/content/questionIndex';
+
+/** Builds one segment per topic, filling question chunks in order. */
+export function buildIndex(questions: Question[]): QuestionIndex {
+  return [...groupItems(questions, (question) => question.topicId)].map(([topicId, group]) => {
+    const rows = group.map((question, rowIndex) => ({
+      ...question,
+      chunkNumber: Math.floor(rowIndex / MAX_QUESTIONS_PER_CHUNK),
+    }));
+    const indexChunk = JSON.parse(encodeIndexChunk(rows).content) as IndexChunk;
+    return { ...indexChunk, subjectId: getCell(group, 0).subjectId, topicId };
+  });
+}

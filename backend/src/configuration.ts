@@ -4,7 +4,7 @@ import parseAddressList from 'nodemailer/lib/addressparser';
 
 import type { OperatorContact } from '@certame/contract';
 
-import { isEmailAddress } from './auth/emailAddress';
+import { isEmailAddress } from './auth/parseEmailAddress';
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;

@@ -40,6 +40,8 @@ async function main(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');
     server.log.info({ signal }, 'shutting down');
+    // Otherwise the connection of a request in progress stays open after its response.
+    server.server.keepAliveTimeout = 1;
     await server.close();
     await database.destroy();
   });

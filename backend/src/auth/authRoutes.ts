@@ -10,7 +10,7 @@ import {
 
 import { HttpError } from '../http/httpError';
 import type { RoutePlugin } from '../http/routePlugin';
-import { parseEmailAddress } from './emailAddress';
+import { parseEmailAddress } from './parseEmailAddress';
 import { readBearerToken } from './requireBearerToken';
 import { sendSignInCode } from './sendSignInCode';
 import { revokeSessionToken } from './sessionTokens';

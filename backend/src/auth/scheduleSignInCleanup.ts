@@ -22,7 +22,7 @@ export function scheduleSignInCleanup(server: FastifyInstance, database: Databas
     timer = setInterval(startCleanup, CLEANUP_INTERVAL_MS);
   });
 
-  server.addHook('onClose', async () => {
+  server.addHook('preClose', async () => {
     clearInterval(timer);
     await latestCleanup;
   });

@@ -32,7 +32,7 @@ export async function saveAttempts(
   attempts: AttemptUpload[],
 ): Promise<AttemptBatchResult> {
   const { rows: rejectedRows } = await sql<{ id: string; question_id: string }>`
-    with counter as ${buildCounterIncrement(database, userId, attempts.length)},
+    with counter as (${buildCounterIncrement(database, userId, attempts.length)}),
     uploads as (
       select upload.*, questions.subject_id, questions.topic_id, questions.board_id
       from json_to_recordset(${JSON.stringify(attempts.map(buildUploadRow))}) as upload (

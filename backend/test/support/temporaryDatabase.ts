@@ -20,7 +20,7 @@ function buildDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function executeOnServer(statement: RawBuilder<unknown>): Promise<void> {
+export async function executeOnServer(statement: RawBuilder<unknown>): Promise<void> {
   const maintenanceDatabase = createDatabase(buildDatabaseUrl('postgres'));
   try {
     await statement.execute(maintenanceDatabase);

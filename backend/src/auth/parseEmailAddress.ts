@@ -20,10 +20,7 @@ export function isEmailAddress(value: string): boolean {
 export function parseEmailAddress(input: string): string {
   const email = input.trim();
   if (!isEmailAddress(email)) {
-    throw new HttpError(
-      'invalid_request',
-      'body/email must be one address, as in name@example.com',
-    );
+    throw new HttpError('invalid_request', 'email must be one address, as in name@example.com');
   }
   return email.toLowerCase();
 }

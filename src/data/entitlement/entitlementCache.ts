@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Entitlement } from '@certame/contract';
 
 import { getAccessLevel, type AccessLevel, type CachedEntitlement } from '../../domain/entitlement';
+import { ignoreError } from '../../lib/appError';
 import type { RepositoryDependencies } from '../repositoryDependencies';
 import { openStoredValue } from '../storage/storedValue';
 
@@ -28,8 +29,9 @@ export async function openEntitlementCache(
 
   const applyToContent = (entitlement: CachedEntitlement | null) =>
     setPremiumAccess(entitlement?.premium ?? false);
-  // This also deletes the premium chunks of a previous user whose sign-out was interrupted.
-  await applyToContent(stored.state.getState());
+  // This also deletes the premium chunks of a previous user whose sign-out was interrupted. After
+  // a storage failure they stay locked, and the next check repeats the deletion.
+  await applyToContent(stored.state.getState()).catch(ignoreError);
   const state = createStore(buildState);
 
   return {

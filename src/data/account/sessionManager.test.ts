@@ -152,6 +152,17 @@ describe('deleteAccount', () => {
     expect(getStatistics(device).attemptCount).toBe(3);
   });
 
+  it("erases the device's copy at the next sync when the response was lost", async () => {
+    const { server, launchDevice } = await startDataFixture();
+    const device = await launchDevice();
+    server.injectFault({ type: 'dropResponse', route: 'DELETE /account' });
+    await expect(device.getAppData().deleteAccount()).rejects.toThrow();
+
+    await syncUntilSignedOut(device);
+
+    expect(listUserKeys(device)).toEqual([]);
+  });
+
   it('completes an interrupted erasure at the next launch', async () => {
     const { launchDevice } = await startDataFixture();
     const device = await launchDevice();

@@ -27,6 +27,7 @@ export function createSessionManager(
 ) {
   const mutex = new Mutex();
   let session: UserSession | null = null;
+  let isDeletionRequested = false;
 
   /** Unlike the session's own client, this one is not aborted when the session closes. */
   function createAccountApi(token: string) {
@@ -37,6 +38,7 @@ export function createSessionManager(
   async function endSession(signOutReason: SignOutReason | null): Promise<void> {
     const endedSession = session;
     session = null;
+    isDeletionRequested = false;
     state.setState({ userData: null, signOutReason });
     await endedSession?.closeSession();
   }
@@ -44,6 +46,8 @@ export function createSessionManager(
   function handleUnauthorized(token: string): void {
     void mutex.runExclusive(async () => {
       if (session?.token !== token) return;
+      // The deletion succeeded, and only its response was lost.
+      if (isDeletionRequested) return eraseSession(session).catch(ignoreError);
       // If the removal fails, the server refuses the token again at the next launch.
       await authStorage.removeAuth().catch(ignoreError);
       await endSession('unauthorized');
@@ -53,6 +57,15 @@ export function createSessionManager(
   /** Best effort: opening the next user's data deletes any premium chunk that remains. */
   async function deletePremiumChunks({ userData }: UserSession): Promise<void> {
     await userData.content.setPremiumAccess(false).catch(ignoreError);
+  }
+
+  async function eraseSession(deletedSession: UserSession): Promise<void> {
+    const { userData, releasePins, closeSession } = deletedSession;
+    await deletePremiumChunks(deletedSession);
+    await releasePins().catch(ignoreError);
+    await closeSession();
+    // Welcome appears only afterwards: a new sign-in would overwrite the erasure's record.
+    await authStorage.eraseUser(userData.userId).finally(() => endSession('accountDeleted'));
   }
 
   return {
@@ -86,13 +99,9 @@ export function createSessionManager(
     deleteAccount: () =>
       mutex.runExclusive(async () => {
         if (!session) throw new AppError('unauthorized', 'deleteAccount() needs a signed-in user');
-        const { userId } = session.userData;
+        isDeletionRequested = true;
         await createAccountApi(session.token).deleteAccount();
-        await deletePremiumChunks(session);
-        await session.releasePins().catch(ignoreError);
-        await session.closeSession();
-        // Welcome appears only afterwards: a new sign-in would overwrite the erasure's record.
-        await authStorage.eraseUser(userId).finally(() => endSession('accountDeleted'));
+        await eraseSession(session);
       }),
     closeAppData: () => mutex.runExclusive(() => endSession(null)),
   };

@@ -13,7 +13,7 @@ export type RunningExam = { exam: MockExam; currentIndex: number };
 export type MockExamState = {
   /** Most recently started first. An exam leaves this list when it is submitted. */
   runningExams: RunningExam[];
-  /** Increases whenever a submitted exam is added or replaced. */
+  /** Increases whenever the submitted exams may have changed. */
   revision: number;
 };
 
@@ -37,12 +37,12 @@ export async function openMockExamStore(
   }
 
   function publishExam(exam: MockExam): void {
-    let { revision } = state.getState();
+    const isRunningEdit = exam.state === 'running' && runningExamsById.has(exam.id);
+    const revision = state.getState().revision + (isRunningEdit ? 0 : 1);
     if (exam.state === 'running') {
       runningExamsById.set(exam.id, exam);
     } else {
       runningExamsById.delete(exam.id);
-      revision += 1;
       index.removeExam(exam.id).catch(ignoreError);
     }
     state.setState({ runningExams: listRunningExams(), revision });
@@ -54,11 +54,11 @@ export async function openMockExamStore(
       const serverExam = await api.sync.putMockExam(exam);
       return shouldKeepRunning(exam, serverExam) ? exam : serverExam;
     },
-    // Attempts go first: after a crash the submission is repeated, and it replaces them.
-    onBeforeWrite: (exam) =>
-      exam.state === 'running'
-        ? index.addExam(exam.id)
-        : progress.replaceMockAttempts(exam.id, listMockAttempts(exam)),
+    async onBeforeWrite(exam) {
+      if (exam.state === 'running') await index.addExam(exam.id);
+      // Attempts go first: after a crash the submission is repeated, and it replaces them.
+      await progress.replaceMockAttempts(exam.id, listMockAttempts(exam));
+    },
     onAfterWrite: publishExam,
   });
 

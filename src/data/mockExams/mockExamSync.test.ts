@@ -78,6 +78,20 @@ describe('an exam on two devices', () => {
     expect(getRunningExam(phone)?.exam.answers).toHaveProperty('crase-3');
   });
 
+  it('reopens an automatic submission, without attempts, when the server has later answers', async () => {
+    const { phone, tablet, examId } = await startWithSharedExam();
+    await selectOptions(tablet, examId, 'A');
+    tablet.services.clock.advanceTime({ hours: 2 });
+    await tablet.getUserData().mockExams.submitExpiredExams();
+    await selectOptions(phone, examId, 'AAA');
+    await syncDevices(phone);
+
+    await tablet.getUserData().sync.uploadNow();
+
+    expect(getRunningExam(tablet)?.exam.answers).toHaveProperty('crase-3');
+    expect(getStatistics(tablet).attemptCount).toBe(0);
+  });
+
   it('keeps the answers when an outdated copy is only viewed on the other device', async () => {
     const { phone, tablet, examId } = await startWithSharedExam();
     await selectOptions(phone, examId, 'AAA');

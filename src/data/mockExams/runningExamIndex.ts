@@ -17,6 +17,9 @@ export async function openRunningExamIndex({ storage, content }: StudyDependenci
     {},
   );
 
+  // A sync can reopen an automatic submission while its questions are still being unpinned.
+  const pendingRemovalIds = new Set<string>();
+
   function updateEntry(examId: string, changes: Partial<IndexEntry>): Promise<void> {
     return updateValue((entries) => {
       const entry = entries[examId];
@@ -27,10 +30,12 @@ export async function openRunningExamIndex({ storage, content }: StudyDependenci
   return {
     state,
     listExamIds: () => Object.keys(state.getState()),
-    addExam: (examId: string) =>
-      updateValue((entries) =>
+    addExam: (examId: string) => {
+      pendingRemovalIds.delete(examId);
+      return updateValue((entries) =>
         entries[examId] ? entries : { ...entries, [examId]: { currentIndex: 0, isPinned: false } },
-      ),
+      );
+    },
     setCurrentIndex: (examId: string, currentIndex: number) =>
       updateEntry(examId, { currentIndex }),
     pinExam: async (exam: Pick<MockExam, 'id' | 'questions'>) => {
@@ -42,8 +47,13 @@ export async function openRunningExamIndex({ storage, content }: StudyDependenci
     },
     removeExam: async (examId: string) => {
       if (!state.getState()[examId]) return;
+      pendingRemovalIds.add(examId);
       await content.unpinQuestions(examId);
-      await updateValue(({ [examId]: removedEntry, ...entries }) => entries);
+      if (pendingRemovalIds.delete(examId)) {
+        await updateValue(({ [examId]: removedEntry, ...entries }) => entries);
+      } else {
+        await updateEntry(examId, { isPinned: false });
+      }
     },
   };
 }

@@ -13,6 +13,7 @@ import {
   encodeIndexChunk,
   encodeQuestionChunk,
 } from '../../backend/src/content/chunks/encodeChunks';
+import { groupItems } from '../../backend/src/content/collections';
 import type { TestGuide } from '../builders/contentBuilders';
 import {
   getPublishedChunk,
@@ -25,14 +26,7 @@ import {
 const QUESTION_CHUNKS_PER_INDEX_CHUNK = MAX_ROWS_PER_INDEX_CHUNK / MAX_QUESTIONS_PER_CHUNK;
 
 function groupEntries(entries: QuestionEntry[], chunksPerGroup: number) {
-  const groups = new Map<number, QuestionEntry[]>();
-  for (const entry of entries) {
-    const groupNumber = Math.floor(entry.chunkNumber / chunksPerGroup);
-    const group = groups.get(groupNumber) ?? [];
-    group.push(entry);
-    groups.set(groupNumber, group);
-  }
-  return [...groups];
+  return [...groupItems(entries, (entry) => Math.floor(entry.chunkNumber / chunksPerGroup))];
 }
 
 function listFigureChunks(state: ContentState, hashes: string[]): ChunkReference[] {

@@ -8,6 +8,7 @@ import {
 } from '@certame/contract';
 import { ChunkQuerySchema, SearchQuerySchema } from '@certame/contract/schemas';
 
+import { sumValues } from '../../backend/src/content/collections';
 import { getPublishedChunk, type ContentState } from './contentState';
 import { RouteError, validateInput, type ProtectedRoutes } from './routing';
 
@@ -15,7 +16,9 @@ const SEARCH_PAGE_SIZE = 20;
 
 function buildCatalog(state: ContentState): Catalog {
   return {
-    subjects: [...state.packs.values()].map((pack) => pack.subject),
+    subjects: [...state.packs.values()]
+      .map((pack) => pack.subject)
+      .filter((subject) => subject.topics.length > 0),
     boards: [...state.boardNames].map(([id, name]) => ({ id, name })),
   };
 }
@@ -28,7 +31,7 @@ function readChunks(state: ContentState, hashes: string[], isPremiumUser: boolea
     }
     return { hash, content };
   });
-  const batchBytes = chunks.reduce((total, chunk) => total + Buffer.byteLength(chunk.content), 0);
+  const batchBytes = sumValues(chunks.map((chunk) => Buffer.byteLength(chunk.content)));
   if (batchBytes > MAX_CHUNK_BATCH_BYTES) {
     throw new RouteError('chunk_batch_too_large', `The requested chunks have ${batchBytes} bytes`);
   }
@@ -41,7 +44,8 @@ function searchQuestions(state: ContentState, query: SearchQuery): SearchPage {
   const matches = [...state.questions.values()]
     .map((entry) => entry.question)
     .filter(({ status }) => status !== 'removed')
-    .filter(({ stem }) => words.every((word) => normalizeName(stem).includes(word)));
+    .filter(({ stem }) => words.every((word) => normalizeName(stem).includes(word)))
+    .reverse();
   const startIndex = Number(query.cursor ?? 0);
   const endIndex = startIndex + SEARCH_PAGE_SIZE;
   return {

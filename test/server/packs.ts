@@ -1,5 +1,6 @@
 import type { ChunkReference, PackTopic } from '@certame/contract';
 
+import { sumValues } from '../../backend/src/content/collections';
 import { buildPackTopic } from './buildPackTopic';
 import type { ContentState } from './contentState';
 
@@ -43,8 +44,8 @@ export function rebuildPack(state: ContentState, subjectId: string, updatedAt: s
       icon: details?.icon ?? 'book',
       version,
       updatedAt,
-      questionCount: topics.reduce((total, topic) => total + topic.questionCount, 0),
-      sizeBytes: listPackChunks(topics, 'premium').reduce((total, chunk) => total + chunk.size, 0),
+      questionCount: sumValues(topics.map((topic) => topic.questionCount)),
+      sizeBytes: sumValues(listPackChunks(topics, 'premium').map((chunk) => chunk.size)),
       topics: topics.map(({ indexChunks, questionChunks, figureChunks, guide, ...topic }) => topic),
     },
   });

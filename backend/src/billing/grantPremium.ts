@@ -1,4 +1,4 @@
-import { parseEmailAddress } from '../auth/emailAddress';
+import { parseEmailAddress } from '../auth/parseEmailAddress';
 import type { Database } from '../database/createDatabase';
 
 const DAY_DURATION_MS = 24 * 60 * 60 * 1000;

@@ -1,0 +1,82 @@
+import { expect } from 'vitest';
+
+import { listMockAttempts, type MockExam } from '@certame/contract';
+
+import { buildQuestions } from '../builders/contentBuilders';
+import { buildExamAnswer, buildExamUpload } from '../builders/examUploadBuilders';
+import { describeContract, signInUser } from './describeContract';
+
+const LATER_TIME = '2026-03-02T12:30:00.000Z';
+
+function buildSubmission(
+  { questions }: MockExam,
+  answerCount: number,
+  overrides: Partial<MockExam> = {},
+) {
+  const answers = Object.fromEntries(
+    questions.slice(0, answerCount).map(({ id }) => [id, buildExamAnswer('B')]),
+  );
+  return buildExamUpload(questions, { state: 'submitted', answers, ...overrides });
+}
+
+describeContract('mock exams', (contractTest) => {
+  const it = contractTest.extend<{ exam: MockExam }>({
+    exam: async ({ server, source }, use) => {
+      const questions = await server.publishQuestions(Array.from({ length: 5 }, () => source));
+      await use(buildExamUpload(questions));
+    },
+  });
+
+  it('syncs a running exam', async ({ api, exam }) => {
+    await api.sync.putMockExam(exam);
+
+    expect((await api.sync.getSyncPage()).mockExams).toEqual([exam]);
+  });
+
+  it('stores the same attempts that a device derives', async ({ api, exam }) => {
+    const submission = buildSubmission(exam, 3);
+
+    await api.sync.putMockExam(submission);
+
+    expect((await api.sync.getSyncPage()).attempts).toEqual(listMockAttempts(submission));
+  });
+
+  it('changes nothing on a repeated upload', async ({ api, exam }) => {
+    await api.sync.putMockExam(exam);
+    const { cursor } = await api.sync.getSyncPage();
+
+    await api.sync.putMockExam(exam);
+
+    expect((await api.sync.getSyncPage(cursor)).mockExams).toEqual([]);
+  });
+
+  it('returns the first submission to a second device', async ({ api, exam }) => {
+    const firstSubmission = buildSubmission(exam, 3);
+    await api.sync.putMockExam(firstSubmission);
+
+    const keptExam = await api.sync.putMockExam(buildSubmission(exam, 5, { editedAt: LATER_TIME }));
+
+    expect(keptExam).toEqual(firstSubmission);
+  });
+
+  it("replaces an automatic submission's attempts with later answers", async ({ api, exam }) => {
+    await api.sync.putMockExam(buildSubmission(exam, 4, { isAutoSubmitted: true }));
+
+    await api.sync.putMockExam(buildSubmission(exam, 2, { editedAt: LATER_TIME }));
+
+    expect((await api.sync.getSyncPage()).attempts).toHaveLength(2);
+  });
+
+  it("stores an exam apart from another user's with the same id", async ({ server, api, exam }) => {
+    const otherUser = await signInUser(server);
+    await otherUser.api.sync.putMockExam(buildSubmission(exam, 3));
+
+    expect(await api.sync.putMockExam(exam)).toEqual(exam);
+  });
+
+  it('refuses an exam of unknown questions', async ({ api }) => {
+    const request = api.sync.putMockExam(buildExamUpload(buildQuestions(5)));
+
+    await expect(request).rejects.toMatchObject({ code: 'question_not_found' });
+  });
+});

@@ -17,7 +17,7 @@ export type SmtpInbox = {
 };
 
 /** Starts an SMTP server on a free loopback port. */
-export async function startSmtpInbox(): Promise<SmtpInbox> {
+export async function startSmtpInbox(onEmail?: (recipient: string) => void): Promise<SmtpInbox> {
   const emails: ReceivedEmail[] = [];
   let isRejecting = false;
 
@@ -31,6 +31,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const recipients = session.envelope.rcptTo.map(({ address }) => address);
         emails.push({ recipients, subject, text, html: html || '' });
+        recipients.forEach((recipient) => onEmail?.(recipient));
         callback();
       }, callback);
     },

@@ -3,7 +3,7 @@ import { normalizeSearchText } from './searchText';
 const MAX_EXCERPT_LENGTH = 200;
 const LEADING_WORD_COUNT = 8;
 /** Words count as the same when they share this prefix, which approximates stemming. */
-const COMPARED_PREFIX_LENGTH = 6;
+const COMPARED_PREFIX_LENGTH = 5;
 
 /** Returns the part of `text` that starts just before the longest word of `query`. */
 export function buildExcerpt(text: string, query: string): string {

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { TextDecoder } from 'node:util';
 
-import { parse } from 'csv-parse';
+import { CsvError, parse } from 'csv-parse';
 
 import { isHeaderRow } from './columns';
 
@@ -16,12 +16,13 @@ const MISDECODED_UTF8_PATTERN = /Ã[§£©¡]/;
 
 type CsvOptions = { encoding: string; onBytesRead: (byteCount: number) => void };
 
-function createDecoder(encoding: string): (bytes: Buffer) => string {
+/** Calling the result without `bytes` ends the input. */
+function createDecoder(encoding: string): (bytes?: Buffer) => string {
   const decoder = new TextDecoder(encoding, { fatal: true });
   return function decodeBytes(bytes) {
     let text: string;
     try {
-      text = decoder.decode(bytes, { stream: true });
+      text = decoder.decode(bytes, { stream: bytes !== undefined });
     } catch {
       throw new Error(
         `the text is not valid ${decoder.encoding}. Save the file as "CSV UTF-8", or pass --encoding windows-1252 (Excel's plain CSV) or --encoding utf-16le (its Unicode text)`,
@@ -50,15 +51,16 @@ async function* readText(filePath: string, { encoding, onBytesRead }: CsvOptions
     onBytesRead(bytes.length);
     yield decodeBytes(bytes);
   }
+  yield decodeBytes();
 }
 
 /** Streams every record, empty ones included. A file without a header row has no records. */
-export async function readCsvRecords(
+export async function* readCsvRecords(
   filePath: string,
   options: CsvOptions,
-): Promise<AsyncIterable<string[]> | []> {
+): AsyncGenerator<string[]> {
   const delimiter = await findDelimiter(filePath, options.encoding);
-  if (!delimiter) return [];
+  if (!delimiter) return;
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -66,6 +68,16 @@ export async function readCsvRecords(
     trim: true,
     max_record_size: MAX_RECORD_BYTES,
   });
-  // The callback is empty because `pipeline` also raises any error in the parser's iterator.
-  return pipeline(readText(filePath, options), parser, () => {});
+  try {
+    // The callback is empty because `pipeline` also raises any error in the parser's iterator.
+    yield* pipeline(readText(filePath, options), parser, () => {});
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const reason =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? `the row exceeds ${MAX_RECORD_BYTES} bytes`
+        : 'a quote is unclosed or misplaced; enclose the cell in quotes and double those inside it';
+    const location = `row ${parser.info.records + 1}, column ${Number(error.index) + 1}`;
+    throw new Error(`${location}: ${reason}`, { cause: error });
+  }
 }

@@ -12,11 +12,11 @@ export function createDownloadManager(context: ContentContext) {
   const { enqueueTask, abortTasks, abortAllTasks } = createTaskQueues();
 
   async function downloadSubject(subjectId: string, signal: AbortSignal): Promise<void> {
-    if (signal.aborted) return;
     const totalBytes = findSubject(state, subjectId)?.sizeBytes ?? 0;
     setStatus(subjectId, { progress: { storedBytes: 0, totalBytes } });
     try {
       await installer.registerDownload(subjectId);
+      if (signal.aborted) return clearStatus(subjectId);
       await installer.installPack(subjectId, {
         signal,
         onProgress: (progress) => setStatus(subjectId, { progress }),

@@ -1,6 +1,6 @@
 import { EDUCATION_LEVELS, QUESTION_STATUSES, type EducationLevel } from '@certame/contract';
 
-import { getCell, type IndexSegment, type QuestionIndex } from './questionIndex';
+import type { IndexSegment, QuestionIndex } from './questionIndex';
 
 /** An absent, null or empty criterion matches every question. The year range is inclusive. */
 export type QuestionFilter = {
@@ -25,14 +25,15 @@ export function isActiveRow(segment: IndexSegment, rowIndex: number): boolean {
 
 export function createUnansweredPredicate(isAnswered: AnsweredPredicate): RowPredicate {
   return (segment, rowIndex) =>
-    isActiveRow(segment, rowIndex) && !isAnswered(getCell(segment.ids, rowIndex));
+    isActiveRow(segment, rowIndex) && !isAnswered(segment.ids[rowIndex] ?? '');
 }
 
 export function createFilterPredicate(
   filter: QuestionFilter,
   isAnswered: AnsweredPredicate = () => false,
 ): RowPredicate {
-  const { minYear, maxYear, isUnansweredOnly } = filter;
+  const minYear = filter.minYear ?? 0;
+  const maxYear = filter.maxYear ?? Infinity;
   const topicIds = filter.topicIds?.length ? new Set(filter.topicIds) : null;
   const boardIds = filter.boardIds?.length ? new Set(filter.boardIds) : null;
   const levelIndex = filter.level ? EDUCATION_LEVELS.indexOf(filter.level) : null;
@@ -41,10 +42,10 @@ export function createFilterPredicate(
   return (segment, rowIndex) => {
     if (topicIds && !topicIds.has(segment.topicId)) return false;
     if (levelIndex !== null && segment.levels[rowIndex] !== levelIndex) return false;
-    if (boardIds && !boardIds.has(getCell(segment.boardIds, rowIndex))) return false;
-    if (minYear && getCell(segment.years, rowIndex) < minYear) return false;
-    if (maxYear && getCell(segment.years, rowIndex) > maxYear) return false;
-    return !isUnansweredOnly || isUnansweredRow(segment, rowIndex);
+    const year = segment.years[rowIndex] ?? 0;
+    if (year < minYear || year > maxYear) return false;
+    if (boardIds && !boardIds.has(segment.boardIds[rowIndex] ?? '')) return false;
+    return !filter.isUnansweredOnly || isUnansweredRow(segment, rowIndex);
   };
 }
 

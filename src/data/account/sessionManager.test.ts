@@ -4,6 +4,7 @@ import { buildQuestion, buildQuestions } from '../../../test/builders/contentBui
 import {
   answerQuestions,
   getStatistics,
+  getSyncState,
   startDataFixture,
   syncDevices,
   waitUntil,
@@ -65,6 +66,17 @@ describe('prepareSignOut', () => {
     await answerQuestions(device, buildQuestions(5));
 
     expect(await device.getAppData().prepareSignOut()).toBe(0);
+  });
+
+  it('resolves while the upload still hangs', async () => {
+    const { server, launchDevice } = await startDataFixture();
+    const device = await launchDevice();
+    server.injectFault({ type: 'hang' });
+    await answerQuestions(device, buildQuestions(5));
+
+    await device.getAppData().prepareSignOut();
+
+    expect(getSyncState(device).status).toBe('syncing');
   });
 
   it('counts the items that could not be uploaded', async () => {

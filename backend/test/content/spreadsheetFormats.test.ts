@@ -173,6 +173,16 @@ describe('XLSX workbooks', () => {
     expect(await listQuestions()).toMatchObject([{ options: [{ text: '0' }, { text: '4' }] }]);
   });
 
+  it('warns once that integer options may have lost their format', async () => {
+    const [optionA, optionB] = [20, 30].map((value) => ({ value, format: '"R$" 0.00' }));
+
+    const { notices } = await importWorkbook({
+      Prova: [header, ['Preço?', optionA, optionB, 'A']],
+    });
+
+    expect(notices).toEqual([expect.stringContaining('read as plain digits')]);
+  });
+
   it.each([
     ['percentage', { value: 0.5, format: '0%' }],
     ['date', { value: new Date('2024-02-01'), format: 'd/m' }],

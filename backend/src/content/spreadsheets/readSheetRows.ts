@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { getErrorMessage } from '../contentErrors';
 import { cleanText } from '../textValues';
+import { checkRecord } from './checkRecord';
 import { isHeaderRow, type Cells } from './columns';
 import { unescapeFormula } from './formulaEscape';
 import { readCsvRecords } from './readCsv';
@@ -14,13 +15,7 @@ import {
   type ColumnDefaults,
   type SheetHeader,
 } from './sheetHeader';
-import {
-  formatCellProblem,
-  formatLocation,
-  type Diagnostics,
-  type RowLocation,
-  type SheetRow,
-} from './sheetRow';
+import type { Diagnostics, SheetRow } from './sheetRow';
 
 type ReadOptions = {
   encoding: string;
@@ -43,7 +38,7 @@ async function openSheets(filePath: string, options: ReadOptions): Promise<RawSh
     throw new Error(`${extension} files are not supported. Save it as .xlsx or .csv`);
   }
   if (extension !== '.xlsx') {
-    const records = await readCsvRecords(filePath, options);
+    const records = readCsvRecords(filePath, options);
     return [{ label: filePath, directory, isCsv: true, records }];
   }
   const sheets = await readXlsxSheets(filePath);
@@ -63,21 +58,6 @@ async function* readNonEmptyRecords({ records }: RawSheet) {
     const texts = values.map((value) => cleanText(String(value)));
     if (texts.some((text) => text !== '')) yield { rowNumber, values, texts };
   }
-}
-
-function listRecordProblems(values: CellValue[], header: SheetHeader, location: RowLocation) {
-  return values.flatMap((value, index) => {
-    const column = header.columns[index];
-    if (column && typeof value !== 'string') {
-      const message =
-        'the cell holds a date or a fractional number; format it as text and retype it';
-      return formatCellProblem(location, column, message);
-    }
-    if (index >= header.columns.length && value !== '') {
-      return `${formatLocation(location)}, column ${index + 1}: the cell has no header; put quotes around text that contains the delimiter`;
-    }
-    return [];
-  });
 }
 
 function buildCells(texts: string[], { columns }: SheetHeader, defaults: ColumnDefaults): Cells {
@@ -116,7 +96,7 @@ async function* readRows(rawSheet: RawSheet, { defaults, diagnostics }: ReadOpti
     // Files joined end to end repeat the header.
     if (headerTexts.every((text, index) => text === texts[index])) continue;
     const location = { sheet, rowNumber };
-    diagnostics.problems.push(...listRecordProblems(values, header, location));
+    checkRecord(values, header, location, diagnostics);
     const cells = buildCells(isExportedCsv ? texts.map(unescapeFormula) : texts, header, defaults);
     yield { location, cells };
   }

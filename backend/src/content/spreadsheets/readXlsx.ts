@@ -5,16 +5,12 @@ import readExcelFile from 'read-excel-file/node';
 /** A workbook is read into memory whole, unlike a CSV file. */
 const MAX_XLSX_BYTES = 15_000_000;
 
-/**
- * A date or a fractional number stays unconverted: its display format is unknown, so `0.5` could
- * be `50%`, `1/2` or `R$ 0,50`.
- */
+/** The display format is unknown, so the number 0.5 could be `50%`, `1/2` or `R$ 0,50`. */
 export type CellValue = string | number | Date;
 
 function convertCell(value: unknown): CellValue {
   if (typeof value === 'boolean') return value ? 'VERDADEIRO' : 'FALSO';
-  if (typeof value === 'number') return Number.isSafeInteger(value) ? String(value) : value;
-  if (typeof value === 'string' || value instanceof Date) return value;
+  if (typeof value === 'string' || typeof value === 'number' || value instanceof Date) return value;
   return '';
 }
 

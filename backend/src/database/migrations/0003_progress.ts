@@ -66,6 +66,9 @@ async function createProgressTables(database: Kysely<unknown>): Promise<void> {
       resolved_at timestamptz,
       unique (user_id, id)
     );
+
+    -- Lets a sync page skip its unchanged questions without reading their rows.
+    create index changed_questions_index on questions (id) where change_revision is not null;
   `.execute(database);
 }
 

@@ -23,15 +23,15 @@ export async function readCorrections(
   const isAfterCursor = cursor.lastQuestionId
     ? sql`(change_revision, id) > (${cursor.contentRevision}, ${cursor.lastQuestionId})`
     : sql`change_revision > ${cursor.contentRevision}`;
+  // Not a join: with the stale statistics that follow a mass correction, PostgreSQL would compare
+  // every changed question with every record of the user.
   const { rows } = await sql<{ change_revision: number; question: QuestionUpdate }>`
     select change_revision, ${QUESTION_UPDATE_JSON} as question
     from questions
-    where ${isAfterCursor} and id in (
-      select question_id from attempts where user_id = ${userId}
-      union all
-      select question_id from notes where user_id = ${userId}
-      union all
-      select unnest(question_ids) from mock_exams where user_id = ${userId}
+    where ${isAfterCursor} and (
+      exists (select from attempts where user_id = ${userId} and question_id = questions.id)
+      or exists (select from notes where user_id = ${userId} and question_id = questions.id)
+      or id in (select unnest(question_ids) from mock_exams where user_id = ${userId})
     )
     order by change_revision, id
     limit ${MAX_CORRECTION_COUNT}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Question } from '@certame/contract';
+
+import { Card } from '../ui/Card';
+import { FadeInView } from '../ui/FadeInView';
+import { Row } from '../ui/Flex';
+import { Heading } from '../ui/Heading';
+import { Icon } from '../ui/Icon';
+import { Typography } from '../ui/Typography';
+import { QuestionText } from './QuestionText';
+
+export function CommentaryCard({ question }: { question: Question }) {
+  const { t } = useTranslation();
+  const { commentary, legalRef } = question;
+  if (commentary === null && legalRef === null) return null;
+  return (
+    <FadeInView>
+      <Card tone="action" gap="sm">
+        <Heading>
+          {t(commentary === null ? 'question.legalReference' : 'question.commentary')}
+        </Heading>
+        {commentary !== null && <QuestionText text={commentary} format={question.textFormat} />}
+        {legalRef !== null && (
+          <Row>
+            <Icon name="law" tone="action" size={16} />
+            <Typography variant="supporting" weight="semibold" tone="action">
+              {legalRef}
+            </Typography>
+          </Row>
+        )}
+      </Card>
+    </FadeInView>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import type { TextFormat } from '@certame/contract';
+
+import { GAP, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+import { QuestionText } from './QuestionText';
+
+/** A longer passage starts collapsed, so that the stem is visible without scrolling. */
+const MAX_EXPANDED_LENGTH = 300;
+
+type Props = { text: string; format: TextFormat };
+
+export function PassageCard({ text, format }: Props) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(text.length <= MAX_EXPANDED_LENGTH);
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <Row style={styles.header}>
+          <Icon name="document" tone="action" size={18} />
+          <Column isExpanded>
+            <Typography variant="label">{t('question.passage')}</Typography>
+          </Column>
+          <Icon name={isExpanded ? 'collapse' : 'expand'} />
+        </Row>
+      </Touchable>
+      {isExpanded && (
+        <Column style={styles.body}>
+          <QuestionText text={text} format={format} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  header: { minHeight: TOUCH_TARGET_SIZE },
+  body: { paddingBottom: GAP.lg },
+});

@@ -22,7 +22,12 @@ import { openAttemptLog } from './attemptLog';
 import { hasSameAnswers, selectNewAttempts, selectNewUpdates } from './deduplication';
 import { openProjection } from './projection';
 
-export type ProgressRepositoryState = { summary: ProgressSummary; unsentAttemptCount: number };
+export type ProgressRepositoryState = {
+  summary: ProgressSummary;
+  /** Increments each time `summary` is replaced. */
+  revision: number;
+  unsentAttemptCount: number;
+};
 
 type SyncedChanges = Pick<SyncPage, 'attempts' | 'questionUpdates' | 'hasMore'>;
 
@@ -60,18 +65,21 @@ export async function openProgressRepository({
   await projection.applyPendingEntries();
   await projection.saveCheckpointIfDue();
 
-  const buildState = (): ProgressRepositoryState => ({
+  const state = createStore<ProgressRepositoryState>(() => ({
     summary: projection.getSummary(),
+    revision: 0,
     unsentAttemptCount: log.countUnsentAttempts(),
-  });
-  const state = createStore(buildState);
+  }));
   const mutex = new Mutex();
   let isClosed = false;
 
   async function refreshState(): Promise<void> {
     await projection.applyPendingEntries();
-    const nextState = buildState();
-    if (!shallow(state.getState(), nextState)) state.setState(nextState);
+    const previousState = state.getState();
+    const summary = projection.getSummary();
+    const revision = previousState.revision + (summary === previousState.summary ? 0 : 1);
+    const nextState = { summary, revision, unsentAttemptCount: log.countUnsentAttempts() };
+    if (!shallow(previousState, nextState)) state.setState(nextState);
   }
 
   function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {

@@ -18,6 +18,7 @@ import { handleClientError, handleError, handleUnknownRoute } from './http/error
 import { healthRoutes } from './http/healthRoutes';
 import { buildLoggerOptions, type LoggerSettings } from './http/loggerOptions';
 import { OPEN_API_OPTIONS } from './http/openApiOptions';
+import { requireJsonBodies } from './http/requireJsonBodies';
 import { legalRoutes } from './legal/legalRoutes';
 import { progressRoutes } from './progress/progressRoutes';
 
@@ -60,7 +61,7 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   server.setValidatorCompiler(compileValidator);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
-  server.removeContentTypeParser('text/plain');
+  requireJsonBodies(server);
 
   server.register(helmet);
   server.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -8,9 +8,9 @@ import { HttpError } from '../http/httpError';
 // Four times a fully answered exam of 120 questions, and small enough to fit in one sync page.
 const MAX_MOCK_EXAM_BYTES = 150_000;
 
-/** Checks the rules that the schema cannot express, and returns a copy without unknown fields. */
+/** Removes the unknown fields of `body`, and checks the rules that the schema cannot express. */
 export function parseMockExam(body: MockExam): MockExam {
-  const exam = Value.Clean(MockExamSchema, structuredClone(body)) as MockExam;
+  const exam = Value.Clean(MockExamSchema, body) as MockExam;
 
   const byteCount = Buffer.byteLength(JSON.stringify(exam));
   if (byteCount > MAX_MOCK_EXAM_BYTES) {

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   ANSWER,
   buildExamQuestions,
+  buildExamUpload,
   getSyncPage,
   postAttempts,
   postReport,
@@ -30,7 +31,7 @@ function buildInvalidRequestMatcher(messagePart: string) {
 }
 
 describe('a malformed request', () => {
-  function putRawBody(body: string, contentType = 'application/json') {
+  function putRawBody(body: string | Buffer, contentType = 'application/json') {
     const headers = { ...user.headers, 'content-type': contentType };
     return api.server.inject({ method: 'PUT', url: '/profile', body, headers });
   }
@@ -56,6 +57,12 @@ describe('a malformed request', () => {
       expect(response.json()).toEqual(buildInvalidRequestMatcher('must be application/json'));
     },
   );
+
+  it('is refused with a body in Latin-1', async () => {
+    const response = await putRawBody(Buffer.from('{"displayName":"João"}', 'latin1'));
+
+    expect(response.json()).toEqual(buildInvalidRequestMatcher('must be encoded in UTF-8'));
+  });
 
   it('is refused with a body over 1 MB', async () => {
     const response = await putNote(user, { text: 'a'.repeat(1_000_000) });
@@ -184,6 +191,19 @@ describe('a mock exam', () => {
     const response = await putMockExam(user, { boardIds: Array(50_000).fill('aurora') });
 
     expect(response.json().code).toBe('payload_too_large');
+  });
+
+  it('is accepted with an unknown field nested 100,000 levels deep', async () => {
+    const nestedArrays = '['.repeat(100_000) + ']'.repeat(100_000);
+
+    const response = await api.server.inject({
+      method: 'PUT',
+      url: '/mock-exams/e1',
+      headers: { ...user.headers, 'content-type': 'application/json' },
+      body: JSON.stringify(buildExamUpload({ id: 'e1' })).replace('{', `{"extra":${nestedArrays},`),
+    });
+
+    expect(response.statusCode).toBe(200);
   });
 
   it('is stored without unknown fields', async () => {

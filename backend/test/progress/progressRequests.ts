@@ -64,8 +64,8 @@ export function putNote(user: TestUser, overrides: Partial<NoteEdit> = {}) {
 }
 
 /** By default, a manual submission of five questions with one answer, to q1. */
-export function putMockExam(user: TestUser, overrides: Partial<MockExam> = {}) {
-  const exam: MockExam = {
+export function buildExamUpload(overrides: Partial<MockExam>): MockExam {
+  return {
     id: 'exam1',
     subjectIds: ['portugues'],
     boardIds: [],
@@ -82,6 +82,10 @@ export function putMockExam(user: TestUser, overrides: Partial<MockExam> = {}) {
     score: 1,
     ...overrides,
   };
+}
+
+export function putMockExam(user: TestUser, overrides: Partial<MockExam> = {}) {
+  const exam = buildExamUpload(overrides);
   return user.sendRequest('PUT', `/mock-exams/${exam.id}`, exam);
 }
 

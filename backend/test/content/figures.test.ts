@@ -116,6 +116,19 @@ describe('refusals', () => {
     expect(problems).toEqual([expect.stringContaining(expectedMessage)]);
   });
 
+  it('refuses to restore a question without the column whose figure has expired', async () => {
+    const row = { id: '1', text_format: 'markdown' };
+    await importFiles({
+      'a.csv': buildRowsCsv([{ ...row, commentary: '![a](a.png)', status: 'removed' }]),
+      'a.png': await buildPng(),
+    });
+    await getDatabase().deleteFrom('chunks').execute();
+
+    const pendingImport = importFiles({ 'a.csv': buildRowsCsv([{ ...row, status: 'active' }]) });
+
+    await expect(pendingImport).rejects.toThrow('is no longer stored');
+  });
+
   it('refuses a symbolic link to a file outside the directory', async () => {
     const files = buildMarkdownFiles('![a](link.png)', { 'outside.png': await buildPng() });
 

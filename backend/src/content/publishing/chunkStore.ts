@@ -17,17 +17,26 @@ export async function storeChunks(database: Database, chunks: EncodedChunk[]): P
 }
 
 /** Returns one reference per distinct hash, ordered by hash. */
-export async function readChunkReferences(
+export async function readFigureReferences(
   database: Database,
   hashes: string[],
 ): Promise<ChunkReference[]> {
   if (hashes.length === 0) return [];
-  return database
+  const references = await database
     .selectFrom('chunks')
     .select(['hash', 'size'])
     .where('hash', '=', sql<string>`any(${hashes})`)
     .orderBy('hash')
     .execute();
+  // The figures of a removed question expire, and the question can be restored without them.
+  const storedHashes = new Set(references.map((reference) => reference.hash));
+  const missingHash = hashes.find((hash) => !storedHashes.has(hash));
+  if (missingHash) {
+    throw new Error(
+      `Figure ${missingHash} is no longer stored; import the column that contains it`,
+    );
+  }
+  return references;
 }
 
 /** Records which chunks a subject's pack references, and updates their access and expiry. */

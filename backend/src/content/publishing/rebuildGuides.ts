@@ -9,7 +9,7 @@ import type { Database } from '../../database/createDatabase';
 import type { GuideSectionRecord } from '../../database/tables/contentTables';
 import { encodeGuideSectionChunk, type EncodedChunk } from '../chunks/encodeChunks';
 import { listFigureHashes } from '../figures/figureLinks';
-import { readChunkReferences, storeChunks } from './chunkStore';
+import { readFigureReferences, storeChunks } from './chunkStore';
 
 type GuideRecord = { title: string; sections: GuideSectionRecord[] };
 
@@ -49,7 +49,7 @@ async function rebuildGuide(
       questionCount: questions.length,
       isPremium: index >= FREE_GUIDE_SECTION_COUNT,
       chunk: { hash: chunk.hash, size: chunk.size },
-      figureChunks: await readChunkReferences(database, listFigureHashes(section.body)),
+      figureChunks: await readFigureReferences(database, listFigureHashes(section.body)),
     });
   }
   await storeChunks(database, chunks);

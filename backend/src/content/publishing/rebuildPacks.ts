@@ -10,7 +10,7 @@ import type { Database } from '../../database/createDatabase';
 import { groupItems, sumValues } from '../collections';
 import { InvalidContentError } from '../contentErrors';
 import { buildDocument } from '../documents';
-import { readChunkReferences, replaceChunkReferences } from './chunkStore';
+import { readFigureReferences, replaceChunkReferences } from './chunkStore';
 import type { Publication, UpdatedSubject } from './publication';
 import { rebuildGuides } from './rebuildGuides';
 
@@ -41,7 +41,7 @@ async function buildPackTopics(database: Database, subjectId: string): Promise<P
       hasGuide: guidesByTopicId.has(topic.id),
       indexChunks: indexChunks.map(({ hash, size }) => ({ hash, size })),
       questionChunks: questionChunks.map(({ hash, size, number }) => ({ hash, size, number })),
-      figureChunks: await readChunkReferences(database, figureHashes),
+      figureChunks: await readFigureReferences(database, figureHashes),
       guide: guidesByTopicId.get(topic.id) ?? null,
     });
   }

@@ -31,6 +31,8 @@ export type RowCounts = {
 /** The importer adds to `counts` and `problems`. */
 type BatchImporterOptions = { append: boolean; counts: RowCounts; problems: string[] };
 
+export type BatchImporter = Awaited<ReturnType<typeof createBatchImporter>>;
+
 /** Validates, matches and saves the rows of one import, a batch at a time. */
 export async function createBatchImporter(
   publication: Publication,
@@ -110,14 +112,17 @@ export async function createBatchImporter(
     if (isReactivated) counts.reactivatedCount += 1;
   }
 
-  async function importBatch(sheetRows: SheetRow[]): Promise<void> {
+  async function listChanges(sheetRows: SheetRow[]): Promise<QuestionChange[]> {
     const matches = await matchRows(await parseRows(sheetRows));
     const changes = matches.filter(
       ({ draft, published }) => !published || !isDraftUnchanged(draft, published),
     );
     counts.unchangedCount += matches.length - changes.length;
     changes.forEach(countChange);
+    return changes;
+  }
 
+  async function saveChanges(changes: QuestionChange[]): Promise<void> {
     await saveQuestions(publication, changes);
     const examHashes = [...new Set(changes.map((change) => change.draft.exam_hash))];
     await sql`
@@ -125,5 +130,5 @@ export async function createBatchImporter(
     `.execute(database);
   }
 
-  return { importBatch };
+  return { listChanges, saveChanges };
 }

@@ -1,5 +1,4 @@
 import { statSync } from 'node:fs';
-import { Readable } from 'node:stream';
 
 import { MAX_QUESTIONS_PER_CHUNK } from '@certame/contract';
 
@@ -11,7 +10,7 @@ import { runPublication } from '../publishing/runPublication';
 import { readSheetRows } from '../spreadsheets/readSheetRows';
 import type { ColumnDefaults } from '../spreadsheets/sheetHeader';
 import type { Diagnostics, SheetRow } from '../spreadsheets/sheetRow';
-import { createBatchImporter, type RowCounts } from './batchImporter';
+import { createBatchImporter, type BatchImporter, type RowCounts } from './batchImporter';
 
 const ROWS_PER_BATCH = 500;
 /** Ends the import of a large file in which every row has the same mistake. */
@@ -57,9 +56,22 @@ async function* readBatches(filePaths: string[], options: ImportOptions, diagnos
         yield batch;
         batch = [];
       }
+      if (diagnostics.problems.length > MAX_PROBLEM_COUNT) {
+        diagnostics.problems.push('Too many problems: later rows were not checked');
+        return;
+      }
       batch.push(row);
     }
     yield batch;
+  }
+}
+
+async function importBatches(importer: BatchImporter, batches: AsyncIterator<SheetRow[], void>) {
+  let batch = await batches.next();
+  while (!batch.done) {
+    const changes = await importer.listChanges(batch.value);
+    // The next batch is read while PostgreSQL writes this one.
+    [batch] = await Promise.all([batches.next(), importer.saveChanges(changes)]);
   }
 }
 
@@ -75,17 +87,12 @@ export async function importQuestions(
 
   async function importFiles(publication: Publication): Promise<void> {
     const append = options.append ?? false;
-    const { importBatch } = await createBatchImporter(publication, { append, counts, problems });
-    // The stream reads ahead, so the next batch is parsed while PostgreSQL writes this one.
-    const batches = Readable.from(readBatches(filePaths, options, { problems, notices }));
-    for await (const batch of batches as AsyncIterable<SheetRow[]>) {
-      await importBatch(batch);
-      if (problems.length > MAX_PROBLEM_COUNT) {
-        throw new InvalidContentError([
-          ...problems,
-          'Too many problems: later rows were not checked',
-        ]);
-      }
+    const importer = await createBatchImporter(publication, { append, counts, problems });
+    const batches = readBatches(filePaths, options, { problems, notices });
+    try {
+      await importBatches(importer, batches);
+    } finally {
+      await batches.return();
     }
     if (problems.length > 0) throw new InvalidContentError(problems);
   }

@@ -1,10 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildQuestions } from '../../test/builders/contentBuilders';
-import { buildExamAnswer, buildExamUpload } from '../../test/builders/examUploadBuilders';
+import { buildMockAnswer, buildMockExam } from '../../test/builders/mockExamBuilders';
 import { listMockAttempts, shouldReplaceMockExam } from './mockExamRules';
-
-const QUESTIONS = buildQuestions(5);
 
 describe('shouldReplaceMockExam', () => {
   const STATES = {
@@ -35,11 +32,11 @@ describe('shouldReplaceMockExam', () => {
   ] as const)(
     'stored %s, incoming %s with %s editedAt: %s',
     (storedState, incomingState, editTime, expectedResult) => {
-      const stored = buildExamUpload(QUESTIONS, {
+      const stored = buildMockExam({
         ...STATES[storedState],
         editedAt: EDIT_TIMES.equal,
       });
-      const incoming = buildExamUpload(QUESTIONS, {
+      const incoming = buildMockExam({
         ...STATES[incomingState],
         editedAt: EDIT_TIMES[editTime],
       });
@@ -50,10 +47,10 @@ describe('shouldReplaceMockExam', () => {
 });
 
 describe('listMockAttempts', () => {
-  const answers = { 'crase-2': buildExamAnswer('B') };
+  const answers = { 'crase-2': buildMockAnswer('B') };
 
   it('derives one attempt per answer and none for a blank', () => {
-    const exam = buildExamUpload(QUESTIONS, {
+    const exam = buildMockExam({
       state: 'submitted',
       answers,
       secondsByQuestionId: { 'crase-1': 10, 'crase-2': 45 },
@@ -61,23 +58,23 @@ describe('listMockAttempts', () => {
 
     expect(listMockAttempts(exam)).toMatchObject([
       {
-        id: 'exam-1_crase-2',
+        id: 'exam1_crase-2',
         questionId: 'crase-2',
         chosen: 'B',
         seconds: 45,
         context: 'mock',
-        sessionId: 'exam-1',
+        sessionId: 'exam1',
       },
     ]);
   });
 
   it('records 0 seconds for an answer without a measured time', () => {
-    const exam = buildExamUpload(QUESTIONS, { state: 'submitted', answers });
+    const exam = buildMockExam({ state: 'submitted', answers });
 
     expect(listMockAttempts(exam)).toMatchObject([{ seconds: 0 }]);
   });
 
   it('derives no attempt from a running exam', () => {
-    expect(listMockAttempts(buildExamUpload(QUESTIONS, { state: 'running', answers }))).toEqual([]);
+    expect(listMockAttempts(buildMockExam({ state: 'running', answers }))).toEqual([]);
   });
 });

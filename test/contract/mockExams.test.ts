@@ -2,11 +2,10 @@ import { expect } from 'vitest';
 
 import { listMockAttempts, type MockExam } from '@certame/contract';
 
-import { buildQuestions } from '../builders/contentBuilders';
-import { buildExamAnswer, buildExamUpload } from '../builders/examUploadBuilders';
+import { buildMockAnswer, buildMockExam } from '../builders/mockExamBuilders';
 import { describeContract, signInUser } from './describeContract';
 
-const LATER_TIME = '2026-03-02T12:30:00.000Z';
+const LATER_TIME = '2027-01-11T15:30:00.000Z';
 
 function buildSubmission(
   { questions }: MockExam,
@@ -14,16 +13,16 @@ function buildSubmission(
   overrides: Partial<MockExam> = {},
 ) {
   const answers = Object.fromEntries(
-    questions.slice(0, answerCount).map(({ id }) => [id, buildExamAnswer('B')]),
+    questions.slice(0, answerCount).map(({ id }) => [id, buildMockAnswer('B')]),
   );
-  return buildExamUpload(questions, { state: 'submitted', answers, ...overrides });
+  return buildMockExam({ questions, state: 'submitted', answers, ...overrides });
 }
 
 describeContract('mock exams', (contractTest) => {
   const it = contractTest.extend<{ exam: MockExam }>({
     exam: async ({ server, source }, use) => {
       const questions = await server.publishQuestions(Array.from({ length: 5 }, () => source));
-      await use(buildExamUpload(questions));
+      await use(buildMockExam({ questions }));
     },
   });
 
@@ -75,7 +74,7 @@ describeContract('mock exams', (contractTest) => {
   });
 
   it('refuses an exam of unknown questions', async ({ api }) => {
-    const request = api.sync.putMockExam(buildExamUpload(buildQuestions(5)));
+    const request = api.sync.putMockExam(buildMockExam());
 
     await expect(request).rejects.toMatchObject({ code: 'question_not_found' });
   });

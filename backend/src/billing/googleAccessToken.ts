@@ -32,7 +32,7 @@ export function createAccessTokenCache(account: ServiceAccount) {
   let accessToken = '';
   let refreshAtMs = 0;
 
-  async function getAccessToken(signal: AbortSignal): Promise<string> {
+  async function loadAccessToken(signal: AbortSignal): Promise<string> {
     if (Date.now() >= refreshAtMs) {
       const response = await requestAccessToken(account, signal);
       accessToken = response.access_token;
@@ -41,5 +41,5 @@ export function createAccessTokenCache(account: ServiceAccount) {
     return accessToken;
   }
 
-  return { getAccessToken };
+  return { loadAccessToken };
 }

@@ -64,11 +64,11 @@ function interpretSubscription(
 }
 
 function createPurchasesClient(options: GooglePlayOptions) {
-  const { getAccessToken } = createAccessTokenCache(options);
+  const { loadAccessToken } = createAccessTokenCache(options);
   const baseUrl = `${options.apiUrl}/androidpublisher/v3/applications/${options.packageName}/purchases`;
 
   async function sendRequest(method: 'GET' | 'POST', path: string, signal: AbortSignal) {
-    const headers = { Authorization: `Bearer ${await getAccessToken(signal)}` };
+    const headers = { Authorization: `Bearer ${await loadAccessToken(signal)}` };
     return sendStoreRequest(baseUrl + path, { method, headers, signal });
   }
 

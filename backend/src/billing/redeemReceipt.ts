@@ -21,8 +21,8 @@ export async function redeemReceipt(
     throw new HttpError('store_unavailable', `store ${store} gave no usable response`);
   }
 
-  const isSaved = await saveSubscription(database, userId, store, verification);
-  if (!isSaved) {
+  const isOwner = await saveSubscription(database, userId, store, verification);
+  if (!isOwner) {
     throw new HttpError('receipt_in_use', `The ${store} purchase belongs to another account`);
   }
 }

@@ -1,6 +1,6 @@
 import { sql, type Kysely } from 'kysely';
 
-export async function up(database: Kysely<unknown>): Promise<void> {
+async function createBillingTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table subscriptions (
       store text not null,
@@ -22,3 +22,5 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
   `.execute(database);
 }
+
+export { createBillingTables as up };

@@ -112,7 +112,11 @@ describe('failed writes', () => {
 
     await expect(progress.recordAttempt(buildAttempt())).rejects.toThrow();
 
-    expect(progress.state.getState()).toEqual({ summary: EMPTY_SUMMARY, unsentAttemptCount: 0 });
+    expect(progress.state.getState()).toEqual({
+      summary: EMPTY_SUMMARY,
+      revision: 0,
+      unsentAttemptCount: 0,
+    });
   });
 
   it('keeps 25 unsent attempts when storage fills', async () => {

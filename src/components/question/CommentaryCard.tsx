@@ -1,3 +1,4 @@
+import type { ViewProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Question } from '@certame/contract';
@@ -10,12 +11,14 @@ import { Icon } from '../ui/Icon';
 import { Typography } from '../ui/Typography';
 import { QuestionText } from './QuestionText';
 
-export function CommentaryCard({ question }: { question: Question }) {
+type Props = { question: Question; onLayout: ViewProps['onLayout'] };
+
+export function CommentaryCard({ question, onLayout }: Props) {
   const { t } = useTranslation();
   const { commentary, legalRef } = question;
   if (commentary === null && legalRef === null) return null;
   return (
-    <FadeInView>
+    <FadeInView onLayout={onLayout}>
       <Card tone="action" gap="sm">
         <Heading>
           {t(commentary === null ? 'question.legalReference' : 'question.commentary')}

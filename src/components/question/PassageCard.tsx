@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { TextFormat } from '@certame/contract';
 
+import { usePassageExpansion } from '../../hooks/question/usePassageExpansion';
 import { GAP, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -12,17 +12,14 @@ import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 import { QuestionText } from './QuestionText';
 
-/** A longer passage starts collapsed, so that the stem is visible without scrolling. */
-const MAX_EXPANDED_LENGTH = 300;
+type Props = { sessionId: string; text: string; format: TextFormat };
 
-type Props = { text: string; format: TextFormat };
-
-export function PassageCard({ text, format }: Props) {
+export function PassageCard({ sessionId, text, format }: Props) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(text.length <= MAX_EXPANDED_LENGTH);
+  const { isExpanded, toggleExpansion } = usePassageExpansion(sessionId, text);
   return (
     <Card style={styles.card}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <Touchable aria-expanded={isExpanded} onPress={toggleExpansion}>
         <Row style={styles.header}>
           <Icon name="document" tone="action" size={18} />
           <Column isExpanded>

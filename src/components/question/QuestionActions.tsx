@@ -18,7 +18,7 @@ export function QuestionActions({ question }: { question: QuestionReference }) {
       <IconButton
         icon="note"
         variant="outlined"
-        tone={note ? 'action' : undefined}
+        tone={note ? 'warning' : undefined}
         label={t(note ? 'notes.edit' : 'notes.add')}
         onPress={() => navigation.navigate('NoteEditor', { question: { id, subjectId, topicId } })}
       />

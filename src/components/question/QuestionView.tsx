@@ -1,3 +1,4 @@
+import type { ViewProps } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -11,11 +12,13 @@ import { PassageCard } from './PassageCard';
 import { QuestionOrigin } from './QuestionOrigin';
 import { QuestionText } from './QuestionText';
 
+type Props = AnswerOptionsProps & { onCommentaryLayout?: ViewProps['onLayout'] };
+
 /** The one view of a question, for practice, review, guides and mock exams. */
-export function QuestionView(props: AnswerOptionsProps) {
+export function QuestionView({ onCommentaryLayout, ...optionsProps }: Props) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const { question, isRevealed } = props;
+  const { question, sessionId, isRevealed } = optionsProps;
   const { passage, stem, textFormat, sourceUrl } = question;
   return (
     <Column gap="sm">
@@ -23,12 +26,12 @@ export function QuestionView(props: AnswerOptionsProps) {
       {question.status === 'annulled' && (
         <Notice tone="warning" icon="information" message={t('question.annulledNotice')} />
       )}
-      {passage !== null && <PassageCard key={question.id} text={passage} format={textFormat} />}
+      {passage !== null && <PassageCard sessionId={sessionId} text={passage} format={textFormat} />}
       <Card tone="neutral" testID={`stem-${question.id}`}>
         <QuestionText text={stem} format={textFormat} weight="medium" />
       </Card>
-      <AnswerOptions {...props} />
-      {isRevealed && <CommentaryCard question={question} />}
+      <AnswerOptions {...optionsProps} />
+      {isRevealed && <CommentaryCard question={question} onLayout={onCommentaryLayout} />}
       {isRevealed && sourceUrl !== null && (
         <Button
           label={t('question.source')}

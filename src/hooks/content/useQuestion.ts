@@ -1,26 +1,40 @@
 import { useState } from 'react';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
-import type { QuestionReference } from '@certame/contract';
+import type { Question, QuestionReference } from '@certame/contract';
 
 import { loadCurrentQuestion } from '../../data/loadCurrentQuestion';
+import type { UserData } from '../../data/userData';
 import { useUserData } from '../../store/appContext';
 import { useContentRevision } from './useCatalog';
 
-function useQuestionAtRevision(reference: QuestionReference | undefined, revision: number) {
-  const userData = useUserData();
-  return useQuery({
+function buildQuestionQuery(
+  userData: UserData,
+  reference: QuestionReference | undefined,
+  revision: number,
+) {
+  return {
     queryKey: ['question', reference?.id, revision],
     queryFn: reference ? () => loadCurrentQuestion(userData, reference) : skipToken,
+  } as const satisfies UseQueryOptions<Question | null>;
+}
+
+/** Follows content updates. `data` is null for a removed question. */
+export function useQuestion(reference: QuestionReference | undefined) {
+  return useQuery<Question | null>({
+    ...buildQuestionQuery(useUserData(), reference, useContentRevision()),
+    // Avoids a loading state on each content update, but not when a list row is recycled.
+    placeholderData: (previous) => (previous?.id === reference?.id ? previous : undefined),
   });
 }
 
-/**
- * Follows content updates. Also serves to prefetch: the result stays in memory while a component
- * uses it. `data` is null for a removed question.
- */
-export function useQuestion(reference: QuestionReference | undefined) {
-  return useQuestionAtRevision(reference, useContentRevision());
+/** One query result per reference, in the same order. */
+export function useQuestions(references: QuestionReference[]) {
+  const userData = useUserData();
+  const revision = useContentRevision();
+  return useQueries({
+    queries: references.map((reference) => buildQuestionQuery(userData, reference, revision)),
+  });
 }
 
 /**
@@ -29,5 +43,5 @@ export function useQuestion(reference: QuestionReference | undefined) {
  */
 export function useDisplayedQuestion(reference: QuestionReference) {
   const [revisionAtMount] = useState(useContentRevision());
-  return useQuestionAtRevision(reference, revisionAtMount);
+  return useQuery<Question | null>(buildQuestionQuery(useUserData(), reference, revisionAtMount));
 }

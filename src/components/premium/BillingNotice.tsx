@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../ui/Notice';
 
 const APPEARANCE_BY_NAME = {
-  active: { tone: 'success', icon: 'selected' },
   cancelled: { tone: 'neutral', icon: 'information' },
   failed: { tone: 'danger', icon: 'error' },
   pending: { tone: 'warning', icon: 'unsent' },

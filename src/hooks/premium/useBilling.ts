@@ -1,6 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useServices, useUserData } from '../../store/appContext';
+import { showToast } from '../../store/toastStore';
 
 type BillingRequest = { type: 'purchase'; planId: string } | { type: 'restore' };
 
@@ -17,11 +19,17 @@ export function useStoreStatus() {
 
 /** One mutation for purchase and restore, so that the latest outcome replaces the previous one. */
 export function useBillingRequest() {
+  const { t } = useTranslation();
   const { entitlement } = useUserData();
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (request: BillingRequest) =>
       request.type === 'purchase'
         ? entitlement.purchasePlan(request.planId)
         : entitlement.restorePurchases(),
+    // Success is a toast because it closes the paywall. Every other outcome is an inline notice.
+    onSuccess(outcome) {
+      if (outcome === 'active') showToast(t('premium.unlocked'));
+    },
   });
+  return { ...mutation, noticeName: mutation.data === 'active' ? undefined : mutation.data };
 }

@@ -20,7 +20,7 @@ export function usePurchaseForm() {
     selectPlan,
     /** The store has charged the user, so the form must not offer a second purchase. */
     isPaid: isActiveInStore || request.data === 'pending',
-    noticeName: request.isIdle ? initialNotice : request.data,
+    noticeName: request.isIdle ? initialNotice : request.noticeName,
     error: request.error,
     runningRequestType: request.isPending ? request.variables.type : null,
     purchasePlan: (planId: string) =>

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+
+import type { GuideSectionOutline } from '@certame/contract';
+
+import { useUserData } from '../../store/appContext';
+import { useVerifiedAccessLevel } from '../premium/useEntitlement';
+import { useAction } from '../useAction';
+
+export type GuidePosition = ReturnType<typeof useGuidePosition>;
+
+/** The current section of a guide, which is stored per topic. At most one section is expanded. */
+export function useGuidePosition(topicId: string, sections: GuideSectionOutline[]) {
+  const navigation = useNavigation();
+  const { preferences } = useUserData();
+  const accessLevel = useVerifiedAccessLevel();
+  const [selection, setSelection] = useState(() => ({
+    order: preferences.state.getState().guidePositionByTopicId[topicId],
+    isCollapsed: false,
+  }));
+  const currentSection = sections.find(({ order }) => order === selection.order) ?? sections[0];
+
+  const isLocked = (section: GuideSectionOutline) => section.isPremium && accessLevel !== 'premium';
+  const needsPurchase = (section: GuideSectionOutline) =>
+    section.isPremium && accessLevel === 'free';
+  const isExpanded = (section: GuideSectionOutline) =>
+    section === currentSection && !selection.isCollapsed && !needsPurchase(section);
+
+  const readOrder = currentSection && !isLocked(currentSection) ? currentSection.order : null;
+  const { mutate: savePosition } = useAction((order: number) =>
+    preferences.saveGuidePosition(topicId, order),
+  );
+  useEffect(() => {
+    if (readOrder !== null) savePosition(readOrder);
+  }, [readOrder, savePosition]);
+
+  /** A section that needs a purchase is selected too, so that it expands after the purchase. */
+  function toggleSection(section: GuideSectionOutline): void {
+    setSelection({ order: section.order, isCollapsed: isExpanded(section) });
+    if (needsPurchase(section)) navigation.navigate('Paywall');
+  }
+
+  return { currentSection, isLocked, isExpanded, toggleSection };
+}

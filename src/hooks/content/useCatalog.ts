@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Catalog } from '@certame/contract';
+import type { Catalog, Subject } from '@certame/contract';
 
 import { getCatalogLookup, type CatalogLookup } from '../../domain/content/catalogLookup';
 import { useUserData } from '../../store/appContext';
@@ -17,4 +17,9 @@ export function useCatalogLookup(): CatalogLookup {
 /** Changes when content is replaced. A query that reads content includes it in its key. */
 export function useContentRevision(): number {
   return useStore(useUserData().content.state, (state) => state.revision);
+}
+
+/** Undefined once the subject has left the catalog. */
+export function useSubject(subjectId: string): Subject | undefined {
+  return useCatalogLookup().subjectsById.get(subjectId);
 }

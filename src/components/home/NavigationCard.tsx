@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { IconName } from '../../theme/icons';
+import type { Tone } from '../../theme/palettes';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+type Props = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress: () => void;
+};
+
+export function NavigationCard({ icon, tone, title, subtitle, trailing, onPress }: Props) {
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        subtitle={subtitle}
+        trailing={trailing}
+        hasChevron={trailing === undefined}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { DailyGoalCard } from '../../components/home/DailyGoalCard';
+import { DueReviewCard } from '../../components/home/DueReviewCard';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { PracticeCard } from '../../components/home/PracticeCard';
+import { ShortcutGrid } from '../../components/home/ShortcutGrid';
+import { AdSlot } from '../../components/premium/AdSlot';
+import { FocusTopics } from '../../components/statistics/FocusTopics';
+import { Page } from '../../components/ui/Page';
+import { useManualSync } from '../../hooks/sync/useManualSync';
+
+export function HomeScreen() {
+  return (
+    <Page header={<HomeHeader />} onRefresh={useManualSync()}>
+      <DailyGoalCard />
+      <PracticeCard />
+      <DueReviewCard />
+      <ShortcutGrid />
+      <AdSlot />
+      <FocusTopics />
+    </Page>
+  );
+}

@@ -6,8 +6,12 @@ export function formatCounts({ addedCount, changedCount, unchangedCount }: Impor
   return `${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged`;
 }
 
+/** Points out a new subject, which can be a misspelling of an existing one. */
+function formatSubject({ name, version }: UpdatedSubject): string {
+  return version === 1 ? `New subject: ${name}.` : `Updated subject: ${name}, version ${version}.`;
+}
+
 export function formatOutcome(subjects: UpdatedSubject[], { dryRun = false } = {}): string {
-  if (dryRun) return 'Dry run: nothing was published.';
-  if (subjects.length === 0) return 'No subject version changed.';
-  return subjects.map(({ name, version }) => `Published ${name}, version ${version}.`).join('\n');
+  const outcome = subjects.map(formatSubject).join('\n') || 'No subject version changed.';
+  return dryRun ? `${outcome}\nDry run: nothing was published.` : outcome;
 }

@@ -26,7 +26,8 @@ export function parseText(text: string, maxLength = MAX_TEXT_FIELD_LENGTH): stri
   return text;
 }
 
-/** Parses a one-line name, title or id. */
+/** Parses a one-line name, title or id. Invisible characters would make equal names differ. */
 export function parseName(text: string): string {
-  return parseText(text.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH);
+  const visibleText = text.replace(/\p{Format}/gu, '');
+  return parseText(visibleText.replace(/\s+/g, ' ').trim(), MAX_NAME_LENGTH);
 }

@@ -15,7 +15,7 @@ async function runCommand(...commandArguments: string[]): Promise<string[]> {
   const lines: string[] = [];
   const program = createProgram({ getDatabase, printLine: (line) => lines.push(line) });
   await program.parseAsync(commandArguments, { from: 'user' });
-  return lines;
+  return lines.flatMap((line) => line.split('\n'));
 }
 
 describe('import-questions', () => {
@@ -33,6 +33,9 @@ describe('import-questions', () => {
 
   it('accepts the template in a dry run', async () => {
     expect(await runCommand('import-questions', TEMPLATE_PATH, '--dry-run')).toEqual([
+      'New subject: Matemática.',
+      'New subject: Direito Constitucional.',
+      'New subject: Língua Portuguesa.',
       'Dry run: nothing was published.',
       'Questions: 3 added, 0 changed, 0 unchanged.',
     ]);

@@ -90,7 +90,7 @@ describe('valid rows', () => {
   it('treats names that differ in case, accents or spacing as one', async () => {
     await importRows([
       { stem: 'Um', subject: 'Língua Portuguesa', topic: 'Regência', board: 'Alfa' },
-      { stem: 'Dois', subject: 'LINGUA  portuguesa', topic: 'regencia', board: 'ALFA' },
+      { stem: 'Dois', subject: 'LINGUA  portuguesa', topic: 'regencia', board: 'ALFA\u200b' },
     ]);
 
     expect(await getJson('/subjects')).toMatchObject({

@@ -197,6 +197,6 @@ describe('XLSX workbooks', () => {
   it('refuses a file that is not a workbook', async () => {
     const problems = await listProblems(importFiles({ 'a.xlsx': SEMICOLON_CSV }));
 
-    expect(problems).toEqual([expect.stringMatching(/^a\.xlsx: .*xlsx/i)]);
+    expect(problems).toEqual([expect.stringContaining('a.xlsx: the file is not a valid XLSX')]);
   });
 });

@@ -2,6 +2,8 @@ import { stat } from 'node:fs/promises';
 
 import readExcelFile from 'read-excel-file/node';
 
+import { getErrorMessage } from '../contentErrors';
+
 /** A workbook is read into memory whole, unlike a CSV file. */
 const MAX_XLSX_BYTES = 15_000_000;
 
@@ -23,7 +25,9 @@ export async function readXlsxSheets(
       `the file has ${size} bytes; the XLSX limit is ${MAX_XLSX_BYTES}. Save it as CSV`,
     );
   }
-  const sheets = await readExcelFile(filePath);
+  const sheets = await readExcelFile(filePath).catch((error: unknown) => {
+    throw new Error(`the file is not a valid XLSX workbook (${getErrorMessage(error)})`);
+  });
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     records: data.map((record) => record.map(convertCell)),

@@ -31,6 +31,7 @@ describe('matching', () => {
     ['acao', 'As ações'],
     ['competencia constitucional', 'As competências constitucionais'],
     ['servidor estavel', 'Os servidores estáveis'],
+    ['bem lei civil', 'Os bens nas leis civis'],
     ['lei 8112', 'A Lei nº 8.112/1990'],
     ['input', 'A marca <INPUT> do HTML'],
     ["prazo & !(legal) | ':*", 'O prazo legal'],

@@ -13,7 +13,11 @@ const SUFFIX_RULES: [RegExp, string][] = [
   [/\Bencias?\b/g, 'ência'],
   [/\Bave(?:l|is)\b/g, 'ável'],
   [/\Bive(?:l|is)\b/g, 'ível'],
+  // The stemmer also misses these plurals, which are frequent in legal text.
   [/ais\b(?<=[a-z]{5})/g, 'al'],
+  [/ens\b/g, 'em'],
+  [/\bleis\b/g, 'lei'],
+  [/\bcivis\b/g, 'civil'],
 ];
 
 /** Prepares a stem or a query for the stemmer. The result does not depend on accents or case. */

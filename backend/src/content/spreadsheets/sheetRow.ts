@@ -1,6 +1,6 @@
 import type { Cells, Column } from './columns';
 
-export type Sheet = {
+type Sheet = {
   /** The file path, followed by the sheet name for a workbook. */
   label: string;
   /** Figure paths are relative to it. */

@@ -2,7 +2,7 @@ import { useRef, type PropsWithChildren } from 'react';
 
 import { Column } from '../ui/Flex';
 
-type Props = PropsWithChildren<{ onFirstLayout?: () => void }>;
+type Props = PropsWithChildren<{ onFirstLayout: () => void }>;
 
 /**
  * Reports when its children have been laid out. An effect runs too early for scrolling: the scroll
@@ -12,7 +12,7 @@ export function FirstLayoutObserver({ onFirstLayout, children }: Props) {
   const hasLayoutRef = useRef(false);
 
   function handleLayout(): void {
-    if (!hasLayoutRef.current) onFirstLayout?.();
+    if (!hasLayoutRef.current) onFirstLayout();
     hasLayoutRef.current = true;
   }
 

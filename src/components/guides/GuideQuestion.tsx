@@ -1,75 +1,58 @@
+import { useRef } from 'react';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { QuestionReference } from '@certame/contract';
 
 import { useGuideQuestion } from '../../hooks/guides/useGuideQuestion';
-import type { TimedGuideSession } from '../../hooks/guides/useGuideSession';
-import { AnswerVerdict } from '../question/AnswerVerdict';
-import { QuestionActions } from '../question/QuestionActions';
+import type { ScrollToView } from '../../hooks/guides/useScrollToView';
+import type { SectionQuestions } from '../../hooks/guides/useSectionQuestions';
 import { QuestionContent } from '../question/QuestionContent';
-import { QuestionTimer } from '../question/QuestionTimer';
 import { QuestionView } from '../question/QuestionView';
-import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Flex';
+import { Column } from '../ui/Flex';
 import { Heading } from '../ui/Heading';
-import { LinearProgress } from '../ui/LinearProgress';
 
 type Props = {
+  questions: SectionQuestions;
   reference: QuestionReference;
-  session: TimedGuideSession;
-  number: number;
-  total: number;
-  onNext: () => void;
+  scrollToView: ScrollToView;
 };
 
-export function GuideQuestion({ reference, session, number, total, onNext }: Props) {
+export function GuideQuestion({ questions, reference, scrollToView }: Props) {
   const { t } = useTranslation();
-  const { query, isAnswerable, isAnswered, selectedKey, selectKey, confirmSelection, getSeconds } =
-    useGuideQuestion(session, reference);
+  const { query, isAnswerable, selectedKey } = useGuideQuestion(questions, reference);
+  const questionViewRef = useRef<View>(null);
+  const isScrollPendingRef = useRef(!(reference.id in questions.answers));
+  const windowHeight = useWindowDimensions().height;
+  const animated = !useReducedMotion();
+  const number = questions.currentIndex + 1;
+  const total = questions.references.length;
+
+  function scrollToNewCommentary({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isScrollPendingRef.current || selectedKey === undefined) return;
+    isScrollPendingRef.current = false;
+    // The top half of the window keeps the options in view.
+    scrollToView(questionViewRef, { offset: layout.y - windowHeight / 2, animated });
+  }
+
   return (
-    <>
-      <Column gap="sm">
-        <Row justify="space-between">
-          <Heading>{t('question.position', { number, total })}</Heading>
-          <QuestionTimer getSeconds={getSeconds} />
-        </Row>
-        <LinearProgress fraction={number / total} />
-      </Column>
-      <QuestionContent query={query}>
-        {(question) => (
-          <>
+    <Column gap="sm">
+      <Heading>{t('question.position', { number, total })}</Heading>
+      <View ref={questionViewRef}>
+        <QuestionContent query={query}>
+          {(question) => (
             <QuestionView
               question={question}
-              sessionId={session.strikeOutId}
+              sessionId={questions.viewSessionId}
               selectedKey={selectedKey}
               isRevealed={!isAnswerable}
-              onSelect={selectKey}
+              onSelect={(key) => questions.updateDraft(reference.id, { selectedKey: key })}
+              onCommentaryLayout={scrollToNewCommentary}
             />
-            {isAnswered && <AnswerVerdict question={question} chosen={selectedKey} />}
-          </>
-        )}
-      </QuestionContent>
-      {isAnswerable && (
-        <Row>
-          <Button label={t('guides.skipQuestion')} variant="outlined" onPress={onNext} />
-          <Button
-            label={t('question.confirm')}
-            isExpanded
-            isDisabled={selectedKey === undefined}
-            onPress={confirmSelection}
-          />
-        </Row>
-      )}
-      {!isAnswerable && !query.isPending && (
-        <Row>
-          {query.data && <QuestionActions question={query.data} />}
-          <Button
-            label={number < total ? t('question.next') : t('guides.finishQuestions')}
-            isExpanded
-            onPress={onNext}
-          />
-        </Row>
-      )}
-    </>
+          )}
+        </QuestionContent>
+      </View>
+    </Column>
   );
 }

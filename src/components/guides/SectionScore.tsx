@@ -1,17 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import type { QuestionReference } from '@certame/contract';
-
-import type { GuideSession } from '../../data/practice/guideSession';
+import type { SectionQuestions } from '../../hooks/guides/useSectionQuestions';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-type Props = { references: QuestionReference[]; session: GuideSession; onReview: () => void };
-
-export function SectionScore({ references, session, onReview }: Props) {
+export function SectionScore({ questions }: { questions: SectionQuestions }) {
   const { t } = useTranslation();
-  const answers = useStore(session.state, (state) => state.answers);
+  const { references, answers, selectIndex } = questions;
   const answerCount = references.filter(({ id }) => answers[id]).length;
   const correctCount = references.filter(({ id }) => answers[id]?.correct).length;
   const areAllCorrect = correctCount === references.length;
@@ -25,7 +20,11 @@ export function SectionScore({ references, session, onReview }: Props) {
         }
         message={t('guides.unansweredCount', { count: references.length - answerCount })}
       />
-      <Button label={t('guides.reviewQuestions')} variant="outlined" onPress={onReview} />
+      <Button
+        label={t('guides.reviewQuestions')}
+        variant="outlined"
+        onPress={() => selectIndex(0)}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { usePurchaseForm } from '../../hooks/premium/usePurchaseForm';
@@ -17,11 +17,15 @@ import { BillingNotice } from './BillingNotice';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseFooter } from './PurchaseFooter';
 
+/** In a shorter window, the icon would push the plans out of the viewport. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 740;
+
 /** Its parent replaces or closes it once the user has premium access. */
 export function PaywallPage() {
   const { t } = useTranslation();
   const form = usePurchaseForm();
   const scrollRef = useRef<ScrollView>(null);
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <Page
       gutter="xl"
@@ -30,7 +34,7 @@ export function PaywallPage() {
       footer={<PurchaseFooter form={form} />}
     >
       <Column gap="lg" style={styles.presentation}>
-        <IconTile icon="premium" tone="premium" size={64} />
+        {hasIcon && <IconTile icon="premium" tone="premium" size={64} />}
         <Heading variant="headline">
           {`${t('premium.headline')} `}
           <Typography variant="headline" tone="premium" isCompact>

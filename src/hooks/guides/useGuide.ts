@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
 import { useUserData } from '../../store/appContext';
 import { useContentRevision } from '../content/useCatalog';
@@ -19,10 +19,16 @@ export function useGuideOutline({ subjectId, topicId }: GuideReference) {
  * The key omits the content revision, so that a section is not replaced while it is being read. It
  * is loaded again each time it is expanded. `data` is null for a removed section.
  */
-export function useGuideSection({ subjectId, topicId }: GuideReference, sectionOrder: number) {
+export function useGuideSection(
+  { subjectId, topicId }: GuideReference,
+  sectionOrder: number | null,
+) {
   const { content } = useUserData();
   return useQuery({
     queryKey: ['guideSection', subjectId, topicId, sectionOrder],
-    queryFn: () => content.loadGuideSection(subjectId, topicId, sectionOrder),
+    queryFn:
+      sectionOrder === null
+        ? skipToken
+        : () => content.loadGuideSection(subjectId, topicId, sectionOrder),
   });
 }

@@ -7,8 +7,6 @@ import { useUserData } from '../../store/appContext';
 import { useVerifiedAccessLevel } from '../premium/useEntitlement';
 import { useAction } from '../useAction';
 
-export type GuidePosition = ReturnType<typeof useGuidePosition>;
-
 /** The current section of a guide, which is stored per topic. At most one section is expanded. */
 export function useGuidePosition(topicId: string, sections: GuideSectionOutline[]) {
   const navigation = useNavigation();
@@ -26,13 +24,14 @@ export function useGuidePosition(topicId: string, sections: GuideSectionOutline[
   const isExpanded = (section: GuideSectionOutline) =>
     section === currentSection && !selection.isCollapsed && !needsPurchase(section);
 
-  const readOrder = currentSection && !isLocked(currentSection) ? currentSection.order : null;
+  const isOpen = currentSection && isExpanded(currentSection) && !isLocked(currentSection);
+  const openOrder = isOpen ? currentSection.order : null;
   const { mutate: savePosition } = useAction((order: number) =>
     preferences.saveGuidePosition(topicId, order),
   );
   useEffect(() => {
-    if (readOrder !== null) savePosition(readOrder);
-  }, [readOrder, savePosition]);
+    if (openOrder !== null) savePosition(openOrder);
+  }, [openOrder, savePosition]);
 
   /** A section that needs a purchase is selected too, so that it expands after the purchase. */
   function toggleSection(section: GuideSectionOutline): void {
@@ -40,5 +39,13 @@ export function useGuidePosition(topicId: string, sections: GuideSectionOutline[
     if (needsPurchase(section)) navigation.navigate('Paywall');
   }
 
-  return { currentSection, isLocked, isExpanded, toggleSection };
+  return {
+    currentSection,
+    nextSection: currentSection && sections[sections.indexOf(currentSection) + 1],
+    /** The `order` of the section whose content is on screen. */
+    openOrder,
+    isLocked,
+    isExpanded,
+    toggleSection,
+  };
 }

@@ -1,39 +1,15 @@
-import { useState } from 'react';
-import { useStore } from 'zustand';
-
-import type { OptionKey, QuestionReference } from '@certame/contract';
+import type { QuestionReference } from '@certame/contract';
 
 import { useDisplayedQuestion } from '../content/useQuestion';
-import { useConfirmAnswer } from '../question/useConfirmAnswer';
-import { useQuestionTimer } from '../question/useQuestionTimer';
-import type { TimedGuideSession } from './useGuideSession';
+import type { SectionQuestions } from './useSectionQuestions';
 
-/** Give the component the question's id as its key. */
-export function useGuideQuestion(session: TimedGuideSession, reference: QuestionReference) {
+/** Shared by a question's view and its footer. Give each the question's id as its key. */
+export function useGuideQuestion(questions: SectionQuestions, reference: QuestionReference) {
   const query = useDisplayedQuestion(reference);
-  const answer = useStore(session.state, (state) => state.answers[reference.id]);
-  const [selectedKey, selectKey] = useState<OptionKey>();
-  const confirmAnswer = useConfirmAnswer(session.confirmAnswer);
-  const question = query.data;
-  const isAnswerable = question?.status === 'active' && answer === undefined;
-  const { getSeconds } = useQuestionTimer({
-    initialSeconds: session.getTimerSeconds(reference.id),
-    isEnabled: isAnswerable,
-    onPause: (seconds) => session.setTimerSeconds(reference.id, seconds),
-  });
-
-  function confirmSelection(): void {
-    if (!question || !selectedKey) return;
-    confirmAnswer({ question, chosen: selectedKey, seconds: getSeconds() });
-  }
-
+  const answer = questions.answers[reference.id];
   return {
     query,
-    isAnswerable,
-    isAnswered: answer !== undefined,
-    selectedKey: answer?.chosen ?? selectedKey,
-    selectKey,
-    confirmSelection,
-    getSeconds,
+    isAnswerable: query.data?.status === 'active' && answer === undefined,
+    selectedKey: answer?.chosen ?? questions.drafts[reference.id]?.selectedKey,
   };
 }

@@ -26,8 +26,8 @@ export function usePurchaseForm() {
     purchasePlan: (planId: string) =>
       request.mutate(
         { type: 'purchase', planId },
-        // The server can refuse a receipt after the store has charged for it.
-        { onError: () => void storeStatusQuery.refetch() },
+        // The store may have charged for a receipt that the server has not accepted.
+        { onSettled: () => void storeStatusQuery.refetch() },
       ),
     restorePurchases: () => request.mutate({ type: 'restore' }),
   };

@@ -1,27 +1,26 @@
-import { useRef } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { GuideSections } from '../../components/guides/GuideSections';
+import { GuideQuestionFooter } from '../../components/guides/GuideQuestionFooter';
+import { GuideSection } from '../../components/guides/GuideSection';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { TopBar } from '../../components/ui/TopBar';
 import { Typography } from '../../components/ui/Typography';
 import { useCatalogLookup } from '../../hooks/content/useCatalog';
-import { useGuideOutline } from '../../hooks/guides/useGuide';
-import { useGuidePosition } from '../../hooks/guides/useGuidePosition';
+import { useGuideReader } from '../../hooks/guides/useGuideReader';
+import { useScrollToView } from '../../hooks/guides/useScrollToView';
 import type { ScreenProps } from '../../navigation/routes';
 import { GAP } from '../../theme/tokens';
 
 export function GuideReaderScreen({ route, navigation }: ScreenProps<'GuideReader'>) {
   const { t } = useTranslation();
-  const guide = route.params;
-  const topicName = useCatalogLookup().topicsById.get(guide.topicId)?.name;
-  const outlineQuery = useGuideOutline(guide);
-  const sections = outlineQuery.data?.sections ?? [];
-  const position = useGuidePosition(guide.topicId, sections);
-  const scrollRef = useRef<ScrollView>(null);
+  const reader = useGuideReader(route.params);
+  const { scrollRef, contentRef, scrollToView } = useScrollToView();
+  const topicName = useCatalogLookup().topicsById.get(route.params.topicId)?.name;
+  const { sections, position, questions } = reader;
+  const reference = questions.currentReference;
 
   const title = topicName ? t('guides.title', { topicName }) : t('guides.defaultTitle');
   const positionLabel = position.currentSection && (
@@ -31,16 +30,28 @@ export function GuideReaderScreen({ route, navigation }: ScreenProps<'GuideReade
   );
 
   return (
-    <Page scrollRef={scrollRef} header={<TopBar title={title} trailing={positionLabel} />}>
-      <QueryContent query={outlineQuery} offlineMessage={t('guides.offline')}>
+    <Page
+      scrollRef={scrollRef}
+      header={<TopBar title={title} trailing={positionLabel} />}
+      footer={
+        reference && (
+          <GuideQuestionFooter key={reference.id} questions={questions} reference={reference} />
+        )
+      }
+    >
+      <QueryContent query={reader.outlineQuery} offlineMessage={t('guides.offline')}>
         {(outline) =>
           outline ? (
-            <GuideSections
-              guide={guide}
-              sections={sections}
-              position={position}
-              scrollRef={scrollRef}
-            />
+            <View ref={contentRef} style={styles.sections}>
+              {sections.map((section) => (
+                <GuideSection
+                  key={section.order}
+                  reader={reader}
+                  section={section}
+                  scrollToView={scrollToView}
+                />
+              ))}
+            </View>
           ) : (
             <EmptyState
               icon="guide"
@@ -58,4 +69,5 @@ export function GuideReaderScreen({ route, navigation }: ScreenProps<'GuideReade
 
 const styles = StyleSheet.create({
   position: { marginHorizontal: GAP.sm },
+  sections: { gap: GAP.md },
 });

@@ -57,7 +57,6 @@ export function SessionSummary({ session, isDoneDisabled, onRevisit }: Props) {
           },
         ]}
       />
-      <GoalProgressCard />
       <FollowUpCard
         icon="undo"
         tone="warning"
@@ -72,6 +71,7 @@ export function SessionSummary({ session, isDoneDisabled, onRevisit }: Props) {
         questions={wrongQuestions}
         onOpen={(questions) => startSession({ source: session.source, questions })}
       />
+      <GoalProgressCard />
     </Page>
   );
 }

@@ -28,12 +28,12 @@ export function useNoteForm(question: QuestionReference, storedText: string) {
   });
   const { field, fieldState } = useController({ control, name: 'text' });
   const typedText = sanitizeText(field.value);
-  const hasUnsavedText = typedText !== '' && typedText !== storedText;
+  const hasUnsavedText = fieldState.isDirty && typedText !== '' && typedText !== storedText;
   const { dialogProps, leaveScreen } = useLeaveConfirmation(hasUnsavedText);
 
   // The system may end the process at any time once the app has left the foreground.
   const saveUnsavedText = useEffectEvent(() => {
-    if (hasUnsavedText && fieldState.isDirty) saveText(typedText);
+    if (hasUnsavedText) saveText(typedText);
   });
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -2,7 +2,7 @@ import { compareStrings } from './attemptOrder';
 import { EMPTY_TOTALS, addTotals, type AttemptTotals } from './attemptTotals';
 import type { ProgressSummary } from './progressSummary';
 
-const MIN_ATTEMPTS_FOR_ACCURACY = 5;
+export const MIN_ATTEMPTS_FOR_ACCURACY = 5;
 const FOCUS_ACCURACY_THRESHOLD = 0.7;
 const MAX_FOCUS_TOPIC_COUNT = 3;
 

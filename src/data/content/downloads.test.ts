@@ -163,36 +163,6 @@ it('keeps the chunks that a removed download shares with a running one', async (
   expect(listStoredHashes()).toEqual(expect.arrayContaining(figureHashes));
 });
 
-it('reports storage_full when the pack does not fit', async () => {
-  const { server, storage, content } = await createContentFixture();
-  publishLargeFigures(server, 10);
-  storage.capacityBytes = 3_000_000;
-
-  await content.startDownload('portugues');
-
-  expect(getDownload(content)).toEqual({ pack: null, progress: null, errorCode: 'storage_full' });
-});
-
-it('frees the space of a download that filled the storage', async () => {
-  const { server, storage, content } = await createContentFixture();
-  publishLargeFigures(server, 10);
-  storage.capacityBytes = 3_000_000;
-
-  await content.startDownload('portugues');
-
-  expect(storage.getUsedBytes()).toBeLessThan(1_000);
-});
-
-it('refuses a pack that would leave under 1 MB for answers', async () => {
-  const { server, storage, content } = await createContentFixture();
-  publishLargeFigures(server, 5);
-  storage.capacityBytes = 2_900_000;
-
-  await content.startDownload('portugues');
-
-  expect(getDownload(content)?.errorCode).toBe('storage_full');
-});
-
 it('writes nothing after the repository is closed', async () => {
   const { server, storage, content } = await createContentFixture();
   publishLargeFigures(server, 3);

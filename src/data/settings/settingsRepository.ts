@@ -1,15 +1,19 @@
-import { Mutex } from 'async-mutex';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
-import type { Language } from '@certame/contract';
+import { LANGUAGES } from '@certame/contract';
 
 import type { KeyValueStorage } from '../../lib/services/dataServices';
 import type { TimeOfDay } from '../../lib/services/reminderService';
 import { createScopedStorage } from '../storage/scopedStorage';
+import { openStoredValue } from '../storage/storedValue';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
-export type LanguagePreference = 'system' | Language;
-export type QuestionTextSize = 'small' | 'medium' | 'large' | 'extraLarge';
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
+export const QUESTION_TEXT_SIZES = ['small', 'medium', 'large', 'extraLarge'] as const;
+
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type LanguagePreference = (typeof LANGUAGE_PREFERENCES)[number];
+export type QuestionTextSize = (typeof QUESTION_TEXT_SIZES)[number];
 
 /** Settings of this device. They apply before sign-in and are not synced. */
 export type DeviceSettings = {
@@ -25,8 +29,6 @@ export type SettingsRepository = {
   updateSettings: (changes: Partial<DeviceSettings>) => Promise<void>;
 };
 
-const SETTINGS_KEY = 'values';
-
 const DEFAULT_SETTINGS: DeviceSettings = {
   theme: 'system',
   language: 'system',
@@ -36,19 +38,15 @@ const DEFAULT_SETTINGS: DeviceSettings = {
 };
 
 export async function openSettingsRepository(
-  deviceStorage: KeyValueStorage,
+  storage: KeyValueStorage,
 ): Promise<SettingsRepository> {
-  const storage = createScopedStorage(deviceStorage, 'settings');
-  const storedSettings = await storage.readJson<DeviceSettings>(SETTINGS_KEY);
-  const state = createStore(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
-  const writeMutex = new Mutex();
-
-  function updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
-    return writeMutex.runExclusive(async () => {
-      await storage.writeJson(SETTINGS_KEY, { ...state.getState(), ...changes });
-      state.setState(changes);
-    });
-  }
-
-  return { state, updateSettings };
+  const { state, updateValue } = await openStoredValue(
+    createScopedStorage(storage, 'settings'),
+    'values',
+    DEFAULT_SETTINGS,
+  );
+  return {
+    state,
+    updateSettings: (changes) => updateValue((settings) => ({ ...settings, ...changes })),
+  };
 }

@@ -1,0 +1,6 @@
+import { useAppData } from '../../store/appContext';
+import { useAction } from '../useAction';
+
+export function useDeleteAccount() {
+  return useAction(useAppData().deleteAccount);
+}

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import type { RunningExam } from '../../data/mockExams/mockExamStore';
 import { useUserData } from '../../store/appContext';
+import { useAction } from '../useAction';
 import { useFocusedStore } from '../useFocusedStore';
 
 export function useRunningExams(): RunningExam[] {
@@ -13,4 +14,8 @@ export function useRunningExam(examId: string): RunningExam | undefined {
   return useStore(useUserData().mockExams.state, ({ runningExams }) =>
     runningExams.find(({ exam }) => exam.id === examId),
   );
+}
+
+export function useSubmitExam() {
+  return useAction(useUserData().mockExams.submitExam);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { countDueCards } from '../../domain/progress/reviewQueue';
+import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
 import { useVerifiedAccessLevel } from '../../hooks/premium/useEntitlement';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
 import { useToday } from '../../hooks/useToday';
@@ -11,16 +12,31 @@ import { NavigationCard } from './NavigationCard';
 export function DueReviewCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLocked = useVerifiedAccessLevel() === 'free';
+  const accessLevel = useVerifiedAccessLevel();
+  const isNarrowLayout = useIsNarrowLayout();
   const dueCount = countDueCards(useProgressSummary(), useToday());
+  const openReviewQueue = () => navigation.navigate('ReviewQueue');
+
+  if (accessLevel === 'free') {
+    return (
+      <NavigationCard
+        icon="review"
+        tone="premium"
+        title={t('review.title')}
+        subtitle={t('home.review.benefit')}
+        overline={isNarrowLayout ? t('common.premium') : undefined}
+        trailing={isNarrowLayout ? undefined : <Tag label={t('common.premium')} tone="premium" />}
+        onPress={openReviewQueue}
+      />
+    );
+  }
   return (
     <NavigationCard
       icon="review"
       tone="premium"
-      title={isLocked ? t('review.title') : t('home.review.due', { count: dueCount })}
-      subtitle={isLocked || dueCount === 0 ? t('home.review.benefit') : t('home.review.order')}
-      trailing={isLocked ? <Tag label={t('common.premium')} tone="premium" /> : undefined}
-      onPress={() => navigation.navigate('ReviewQueue')}
+      title={t('home.review.due', { count: dueCount })}
+      subtitle={dueCount === 0 ? t('home.review.upcoming') : t('home.review.order')}
+      onPress={openReviewQueue}
     />
   );
 }

@@ -11,18 +11,18 @@ type Props = {
   tone?: Tone;
   title: string;
   subtitle: string;
+  overline?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress: () => void;
 };
 
-export function NavigationCard({ icon, tone, title, subtitle, trailing, onPress }: Props) {
+export function NavigationCard({ icon, tone, trailing, onPress, ...texts }: Props) {
   return (
     <Card onPress={onPress}>
       <ListRow
         leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
-        subtitle={subtitle}
+        {...texts}
         trailing={trailing}
         hasChevron={trailing === undefined}
       />

@@ -3,6 +3,7 @@ import { DueReviewCard } from '../../components/home/DueReviewCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { PracticeCard } from '../../components/home/PracticeCard';
 import { ShortcutGrid } from '../../components/home/ShortcutGrid';
+import { RunningExamCard } from '../../components/mockExams/RunningExamCard';
 import { AdSlot } from '../../components/premium/AdSlot';
 import { FocusTopics } from '../../components/statistics/FocusTopics';
 import { Page } from '../../components/ui/Page';
@@ -12,6 +13,7 @@ export function HomeScreen() {
   return (
     <Page header={<HomeHeader />} onRefresh={useManualSync()}>
       <DailyGoalCard />
+      <RunningExamCard />
       <PracticeCard />
       <DueReviewCard />
       <ShortcutGrid />

@@ -8,6 +8,7 @@ import { QueryContent } from '../../components/ui/QueryContent';
 import { TopBar } from '../../components/ui/TopBar';
 import { MAX_PRACTICE_QUESTION_COUNT } from '../../domain/practiceSession';
 import { useErrorNotebook } from '../../hooks/review/useErrorNotebook';
+import { useManualSync } from '../../hooks/sync/useManualSync';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ErrorNotebookScreen({ navigation }: ScreenProps<'ErrorNotebook'>) {
@@ -18,6 +19,7 @@ export function ErrorNotebookScreen({ navigation }: ScreenProps<'ErrorNotebook'>
     <Page
       header={<TopBar title={t('notebook.title')} />}
       isScrollable={isNotebookEmpty}
+      onRefresh={useManualSync()}
       footer={
         notebook.matchingEntries.length > 0 && (
           <ReviewSessionFooter

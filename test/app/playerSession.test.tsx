@@ -49,7 +49,7 @@ describe('navigation', () => {
   });
 
   it('keeps a passage expanded on the next question that shares it', async () => {
-    await startPlayer(buildQuestions(2, { passage: 'Texto longo. '.repeat(40) }));
+    await startPlayer(buildQuestions(2, { passage: 'Texto longo. '.repeat(100) }));
     await pressButton('Texto associado');
 
     await navigateToQuestion('Pular', 2);

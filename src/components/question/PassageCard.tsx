@@ -38,7 +38,7 @@ export function PassageCard({ sessionId, text, format }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 0 },
-  header: { minHeight: TOUCH_TARGET_SIZE },
-  body: { paddingBottom: GAP.lg },
+  card: { gap: 0, padding: 0 },
+  header: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: GAP.lg },
+  body: { paddingHorizontal: GAP.lg, paddingBottom: GAP.lg },
 });

@@ -1,13 +1,15 @@
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { TNodeChildrenRenderer, type TNode } from '@native-html/render';
 
+import { getColumnCharacterCount } from '../../domain/richText/tableLayout';
 import { useReadingTextStyle } from '../../hooks/useSettings';
-import { CORNER, GAP } from '../../theme/tokens';
+import { GAP } from '../../theme/tokens';
 import { createThemedStyles } from '../../theme/usePalette';
-import { BLOCK_MARGIN } from './markdownStyles';
+import { TableFrame } from './TableFrame';
 
-const MAX_COLUMN_CHARACTERS = 18;
-const CHARACTER_WIDTH_EM = 0.64;
+const CHARACTER_WIDTH_EM = 0.6;
+/** Allows for capitals and bold digits, which are wider than the average character. */
+const COLUMN_MARGIN_EM = 0.8;
 
 function findDescendants(node: TNode, tagName: string): TNode[] {
   return node.children.flatMap((child) =>
@@ -15,57 +17,42 @@ function findDescendants(node: TNode, tagName: string): TNode[] {
   );
 }
 
-function countCharacters(node: TNode | undefined): number {
-  if (node?.type === 'text') return node.data.length;
-  return node?.children.reduce((total, child) => total + countCharacters(child), 0) ?? 0;
+function getTextContent(node: TNode | undefined): string {
+  if (node?.type === 'text') return node.data;
+  return node?.children.map(getTextContent).join('') ?? '';
 }
 
-/** React Native has no table layout, so each column's width is estimated from its longest cell. */
+/** React Native has no table layout, so each column's width is estimated from its text. */
 export function TableRenderer({ tnode }: { tnode: TNode }) {
   const styles = useStyles();
   const fontSize = useReadingTextStyle().fontSize * useWindowDimensions().fontScale;
   const rows = findDescendants(tnode, 'tr');
-  const columnWidths = rows[0]?.children.map((_cell, columnIndex) => {
-    const cellLengths = rows.map((row) => countCharacters(row.children[columnIndex]));
-    const characterCount = Math.min(MAX_COLUMN_CHARACTERS, Math.max(...cellLengths) + 1);
-    return characterCount * fontSize * CHARACTER_WIDTH_EM + 2 * GAP.sm;
+  const columnStyles = rows[0]?.children.map((_cell, columnIndex) => {
+    const cellTexts = rows.map((row) => getTextContent(row.children[columnIndex]));
+    const widthEm = getColumnCharacterCount(cellTexts) * CHARACTER_WIDTH_EM + COLUMN_MARGIN_EM;
+    const width = widthEm * fontSize + 2 * styles.cell.padding;
+    return [styles.cell, columnIndex > 0 && styles.separated, { width }];
   });
 
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      tabIndex={0}
-      style={styles.frame}
-      contentContainerStyle={styles.growing}
-    >
-      <View style={styles.growing}>
-        {rows.map((row, rowIndex) => (
-          <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.header : styles.body]}>
-            {row.children.map((cell, columnIndex) => (
-              <View key={columnIndex} style={[styles.cell, { width: columnWidths?.[columnIndex] }]}>
-                <TNodeChildrenRenderer tnode={cell} />
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+    <TableFrame>
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, rowIndex === 0 ? styles.header : styles.body]}>
+          {row.children.map((cell, columnIndex) => (
+            <View key={columnIndex} style={columnStyles?.[columnIndex]}>
+              <TNodeChildrenRenderer tnode={cell} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </TableFrame>
   );
 }
 
 const useStyles = createThemedStyles((palette) => ({
-  frame: {
-    flexGrow: 0,
-    marginVertical: BLOCK_MARGIN,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: CORNER.tile,
-    backgroundColor: palette.page,
-  },
-  growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   header: { backgroundColor: palette.panel },
   body: { borderTopWidth: 1, borderTopColor: palette.outline },
   cell: { flexGrow: 1, padding: GAP.sm },
+  separated: { borderLeftWidth: 1, borderLeftColor: palette.outline },
 }));

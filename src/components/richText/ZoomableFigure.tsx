@@ -1,39 +1,44 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import type { FigureChunk } from '@certame/contract';
+
+import { applyViewportChange, type ViewportChange } from '../../domain/richText/figureViewport';
 import { GAP } from '../../theme/tokens';
 import { Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
 
-const MAX_SCALE = 6;
+const INITIAL_VIEWPORT = { scale: 1, offsetX: 0, offsetY: 0 };
 const BUTTON_ZOOM_FACTOR = 1.6;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 
-type Props = { dataUri: string; description: string };
+type Props = { figure: FigureChunk; description: string };
 
-/** Zooms by pinch or by buttons, and pans by drag. */
-export function ZoomableFigure({ dataUri, description }: Props) {
+/** Zooms by pinch, double tap or buttons, and pans by drag. */
+export function ZoomableFigure({ figure: { dataUri, width, height }, description }: Props) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const viewport = useSharedValue({ scale: 1, offsetX: 0, offsetY: 0 });
+  const frameSize = useSharedValue({ width, height });
+  const viewport = useSharedValue(INITIAL_VIEWPORT);
 
-  function updateViewport(scaleFactor: number, changeX = 0, changeY = 0): void {
+  function updateViewport(change: ViewportChange): void {
     'worklet';
-    const previous = viewport.get();
-    const scale = clamp(previous.scale * scaleFactor, 1, MAX_SCALE);
-    const maxOffsetX = (width * (scale - 1)) / 2;
-    const maxOffsetY = (height * (scale - 1)) / 2;
-    viewport.set({
-      scale,
-      offsetX: clamp(previous.offsetX + changeX, -maxOffsetX, maxOffsetX),
-      offsetY: clamp(previous.offsetY + changeY, -maxOffsetY, maxOffsetY),
-    });
+    viewport.set(applyViewportChange(viewport.get(), change, { width, height }, frameSize.get()));
   }
 
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange((event) => updateViewport(event.scaleChange)),
-    Gesture.Pan().onChange((event) => updateViewport(1, event.changeX, event.changeY)),
+  function toggleZoom(): void {
+    'worklet';
+    if (viewport.get().scale > 1) viewport.set(INITIAL_VIEWPORT);
+    else updateViewport({ scaleChange: DOUBLE_TAP_ZOOM_FACTOR });
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Tap().numberOfTaps(2).onStart(toggleZoom),
+    Gesture.Simultaneous(
+      Gesture.Pinch().onChange(updateViewport),
+      Gesture.Pan().onChange(updateViewport),
+    ),
   );
   const transformStyle = useAnimatedStyle(() => {
     const { scale, offsetX, offsetY } = viewport.get();
@@ -43,7 +48,11 @@ export function ZoomableFigure({ dataUri, description }: Props) {
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.frame}>
+        <View
+          collapsable={false}
+          style={styles.frame}
+          onLayout={(event) => frameSize.set(event.nativeEvent.layout)}
+        >
           <Animated.Image
             accessible
             aria-label={description}
@@ -58,13 +67,13 @@ export function ZoomableFigure({ dataUri, description }: Props) {
           icon="zoomOut"
           variant="outlined"
           label={t('question.figure.zoomOut')}
-          onPress={() => updateViewport(1 / BUTTON_ZOOM_FACTOR)}
+          onPress={() => updateViewport({ scaleChange: 1 / BUTTON_ZOOM_FACTOR })}
         />
         <IconButton
           icon="zoomIn"
           variant="outlined"
           label={t('question.figure.zoomIn')}
-          onPress={() => updateViewport(BUTTON_ZOOM_FACTOR)}
+          onPress={() => updateViewport({ scaleChange: BUTTON_ZOOM_FACTOR })}
         />
       </Row>
     </>

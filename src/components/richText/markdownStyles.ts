@@ -12,7 +12,7 @@ export const useTagStyles = createThemedStyles((palette) => ({
   p: BLOCK,
   ul: BLOCK,
   ol: BLOCK,
-  pre: BLOCK,
+  pre: { ...BLOCK, padding: GAP.sm, borderRadius: CORNER.tile, backgroundColor: palette.outline },
   li: { marginBottom: GAP.xs, paddingLeft: GAP.xs },
   h1: HEADING,
   h2: HEADING,

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** A longer passage starts collapsed, so that the stem is visible without scrolling. */
-const MAX_EXPANDED_LENGTH = 300;
+const MAX_EXPANDED_LENGTH = 600;
 
 const useExpansionStore = create<Record<string, boolean>>(() => ({}));
 

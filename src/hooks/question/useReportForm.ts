@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useMutation } from '@tanstack/react-query';
-import { useController, useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string, type InferType } from 'yup';
 
@@ -36,13 +36,11 @@ export function useReportForm(questionId: string) {
   const { t } = useTranslation();
   const { reports } = useUserData();
   const isOffline = useSyncState().status === 'offline';
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(REPORT_FORM_SCHEMA),
     defaultValues: { details: '' },
   });
-  const reasonController = useController({ control, name: 'reason' });
-  const detailsController = useController({ control, name: 'details' });
-  const { dialogProps, leaveScreen } = useLeaveConfirmation(detailsController.fieldState.isDirty);
+  const { dialogProps, leaveScreen } = useLeaveConfirmation(Boolean(formState.dirtyFields.details));
 
   const submission = useMutation({
     mutationFn({ reason, details }: InferType<typeof REPORT_FORM_SCHEMA>) {
@@ -57,8 +55,8 @@ export function useReportForm(questionId: string) {
   const submitForm = handleSubmit((values) => submission.mutate(values));
 
   return {
-    reasonController,
-    detailsController,
+    control,
+    areDetailsOptional: useWatch({ control, name: 'reason' }) !== 'other',
     sendError: submission.error,
     isSending: submission.isPending,
     sendReport: () => void submitForm(),

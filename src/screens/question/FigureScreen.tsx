@@ -17,7 +17,7 @@ export function FigureScreen({ route }: ScreenProps<'Figure'>) {
       isScrollable={false}
     >
       <QueryContent query={figureQuery}>
-        {(figure) => <ZoomableFigure dataUri={figure.dataUri} description={description} />}
+        {(figure) => <ZoomableFigure figure={figure} description={description} />}
       </QueryContent>
     </Page>
   );

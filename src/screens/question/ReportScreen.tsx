@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui/Button';
@@ -19,7 +20,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>) {
   const { t } = useTranslation();
-  const { reasonController, detailsController, ...form } = useReportForm(route.params.questionId);
+  const form = useReportForm(route.params.questionId);
   const reasonChoices = REPORT_REASONS.map((value) => ({
     value,
     label: t(`reports.reasons.${value}`),
@@ -35,29 +36,42 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         </>
       }
     >
-      <FormField
-        label={t('reports.prompt')}
-        errorMessage={reasonController.fieldState.error && t('reports.reasonRequired')}
-      >
-        <RadioCards
-          label={t('reports.prompt')}
-          choices={reasonChoices}
-          value={reasonController.field.value}
-          onChange={reasonController.field.onChange}
-        />
-      </FormField>
-      <TextField
-        ref={detailsController.field.ref}
-        label={t('reports.details')}
-        isOptional={reasonController.field.value !== 'other'}
-        placeholder={t('reports.detailsPlaceholder')}
-        errorMessage={detailsController.fieldState.error && t('reports.detailsRequired')}
-        multiline
-        textAlignVertical="top"
-        maxLength={MAX_DETAILS_LENGTH}
-        value={detailsController.field.value}
-        onChangeText={detailsController.field.onChange}
-        style={styles.details}
+      <Controller
+        control={form.control}
+        name="reason"
+        rules={{ deps: 'details' }}
+        render={({ field, fieldState }) => (
+          <FormField
+            label={t('reports.prompt')}
+            errorMessage={fieldState.error && t('reports.reasonRequired')}
+          >
+            <RadioCards
+              label={t('reports.prompt')}
+              choices={reasonChoices}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </FormField>
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="details"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('reports.details')}
+            isOptional={form.areDetailsOptional}
+            placeholder={t('reports.detailsPlaceholder')}
+            errorMessage={fieldState.error && t('reports.detailsRequired')}
+            multiline
+            textAlignVertical="top"
+            maxLength={MAX_DETAILS_LENGTH}
+            value={field.value}
+            onChangeText={field.onChange}
+            style={styles.details}
+          />
+        )}
       />
       {form.discardDialogProps && <ConfirmationDialog {...form.discardDialogProps} />}
     </Page>

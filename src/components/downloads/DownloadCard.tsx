@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import type { Subject } from '@certame/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSubjectDownload } from '../../hooks/downloads/useSubjectDownload';
@@ -9,7 +10,7 @@ import { SubjectTile } from '../subjects/SubjectTile';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { IconButton } from '../ui/IconButton';
-import { Typography } from '../ui/Typography';
+import { ListRow } from '../ui/ListRow';
 import { DownloadFailure } from './DownloadFailure';
 import { DownloadStatusLine } from './DownloadStatusLine';
 
@@ -17,39 +18,43 @@ type Props = { subject: Subject; onRemove: () => void };
 
 export function DownloadCard({ subject, onRemove }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatBytes, formatTimestamp } = useFormatters();
   const download = useSubjectDownload(subject.id);
   const { pack, progress } = download;
-  const { name } = subject;
   return (
-    <Card gap="xs" style={styles.card}>
-      <Row gap="md" style={styles.summary}>
-        <SubjectTile subjectId={subject.id} />
+    <Card>
+      <Row gap="xs" style={styles.summary}>
         <Column isExpanded>
-          <Typography variant="cardTitle">{name}</Typography>
-          {pack && !progress ? (
-            <Typography variant="supporting" tone="neutral">
-              {`${formatBytes(pack.sizeBytes)} · ${formatTimestamp(pack.syncedAt)}`}
-            </Typography>
-          ) : (
-            <DownloadStatusLine download={download} sizeBytes={subject.sizeBytes} />
-          )}
+          <ListRow
+            title={subject.name}
+            subtitle={
+              pack
+                ? `${formatBytes(pack.sizeBytes)} · ${formatTimestamp(pack.syncedAt)}`
+                : formatBytes(subject.sizeBytes)
+            }
+            leading={<SubjectTile subjectId={subject.id} />}
+            hasChevron={false}
+            onPress={() => navigation.navigate('Topics', { subjectId: subject.id })}
+          />
         </Column>
         <IconButton
           icon={pack ? 'delete' : 'close'}
           iconSize={20}
           tone="neutral"
-          label={t(pack ? 'downloads.removal.open' : 'downloads.cancel', { name })}
+          label={t(pack ? 'downloads.removal.open' : 'downloads.cancel', { name: subject.name })}
           onPress={pack ? onRemove : download.cancelDownload}
         />
       </Row>
+      {(!pack || progress) && (
+        <DownloadStatusLine download={download} sizeBytes={subject.sizeBytes} />
+      )}
       <DownloadFailure download={download} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: GAP.xs },
-  // The negative margin aligns the icon, rather than its touch target, with the card's padding.
-  summary: { paddingVertical: GAP.md, marginRight: -GAP.md },
+  // Aligns the icon, rather than its touch target, with the card's padding.
+  summary: { marginRight: -GAP.md },
 });

@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { DownloadControls } from '../../hooks/downloads/useSubjectDownload';
 import { translateError } from '../../i18n/translateError';
 import { isConnectionError } from '../../lib/appError';
-import { GAP } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Flex';
 import { Typography } from '../ui/Typography';
@@ -15,7 +13,7 @@ export function DownloadFailure({ download }: { download: DownloadControls }) {
   if (!download.error) return null;
   const reason = translateError(t, download.error);
   return (
-    <Column gap="sm" style={styles.failure}>
+    <Column gap="sm">
       <Typography
         role="alert"
         aria-live="polite"
@@ -33,7 +31,3 @@ export function DownloadFailure({ download }: { download: DownloadControls }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { paddingBottom: GAP.md },
-});

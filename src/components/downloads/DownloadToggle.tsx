@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import type { Subject } from '@certame/contract';
 import { useTranslation } from 'react-i18next';
 
 import { useSubjectDownload } from '../../hooks/downloads/useSubjectDownload';
+import { GAP } from '../../theme/tokens';
 import { Column } from '../ui/Flex';
 import { ToggleRow } from '../ui/ToggleRow';
 import { DownloadFailure } from './DownloadFailure';
@@ -20,7 +22,7 @@ export function DownloadToggle({ subject, onRemove }: Props) {
   }
 
   return (
-    <Column>
+    <Column style={download.error && styles.withFailure}>
       <ToggleRow
         label={t('downloads.toggle', { name: subject.name })}
         isOn={download.status !== 'absent'}
@@ -32,3 +34,7 @@ export function DownloadToggle({ subject, onRemove }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  withFailure: { paddingBottom: GAP.md },
+});

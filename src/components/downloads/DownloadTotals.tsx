@@ -14,7 +14,10 @@ export function DownloadTotals({ downloads }: { downloads: SubjectDownload[] }) 
   return (
     <MetricTiles
       metrics={[
-        { label: t('downloads.totals.subjects'), value: formatNumber(packs.length) },
+        {
+          label: t('downloads.totals.subjects', { count: packs.length }),
+          value: formatNumber(packs.length),
+        },
         { label: t('downloads.totals.questions'), value: formatNumber(questionCount) },
         { label: t('downloads.totals.size'), value: formatBytes(sizeBytes) },
       ]}

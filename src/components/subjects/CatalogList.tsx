@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { MIN_SEARCH_QUERY_LENGTH, type Subject } from '@certame/contract';
 import { useTranslation } from 'react-i18next';
 
@@ -19,9 +20,15 @@ export function CatalogList({ query, results }: Props) {
   const manualSync = useAction(useManualSync());
   const [subjectToRemove, setSubjectToRemove] = useState<Subject | null>(null);
 
+  function openRemovalDialog(subject: Subject): void {
+    // The search keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    setSubjectToRemove(subject);
+  }
+
   function renderResult({ subject, topic }: CatalogResult) {
     if (topic) return <TopicCard subject={subject} topic={topic} hasSubjectName />;
-    return <SubjectCard subject={subject} onRemoveDownload={() => setSubjectToRemove(subject)} />;
+    return <SubjectCard subject={subject} onRemoveDownload={() => openRemovalDialog(subject)} />;
   }
 
   const emptyBankState = (

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import type { Subject } from '@certame/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getSubjectStatistics } from '../../domain/progress/accuracy';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
 import { GAP } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/usePalette';
 import { AccuracyRing } from '../accuracy/AccuracyRing';
 import { DownloadToggle } from '../downloads/DownloadToggle';
 import { Card } from '../ui/Card';
@@ -17,6 +17,7 @@ type Props = { subject: Subject; onRemoveDownload: () => void };
 
 export function SubjectCard({ subject, onRemoveDownload }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { accuracy } = getSubjectStatistics(useProgressSummary(), subject.id);
   const questionCountText = t('common.questionCount', { count: subject.questionCount });
@@ -37,6 +38,6 @@ export function SubjectCard({ subject, onRemoveDownload }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(() => ({
   card: { paddingBottom: GAP.xs },
-});
+}));

@@ -7,7 +7,7 @@ import { useOpenSubjectSession } from './useOpenSubjectSession';
 /** Opens the player on a topic without the filters screen, with the subject's last session size. */
 export function useStartTopicPractice() {
   const userData = useUserData();
-  const openSession = useOpenSubjectSession('push');
+  const openSession = useOpenSubjectSession('navigate');
 
   return useAction(async ({ subjectId, topicId }: { subjectId: string; topicId: string }) => {
     const savedFilters =

@@ -4,18 +4,25 @@ import type { BrowserDevice } from './browserDevice';
 
 // Every step starts on a screen that shows the tabs.
 
+/** Searches, because the list is virtualized. Resolves to the subject's card. */
+export async function findSubjectCard(device: BrowserDevice, subjectName: string) {
+  await device.openTab('Matérias');
+  await device.page.getByRole('textbox', { name: 'Buscar matéria ou assunto' }).fill(subjectName);
+  await device.getButton(`Buscar “${subjectName}” nas questões`).waitFor();
+  return device.page.getByTestId(`subject-${subjectName}`);
+}
+
 /** Ends on the Subjects tab. */
 export async function downloadSubject(device: BrowserDevice, subjectName: string): Promise<void> {
-  await device.openTab('Matérias');
-  const card = device.page.getByTestId(`subject-${subjectName}`);
+  const card = await findSubjectCard(device, subjectName);
   await card.getByRole('switch').click();
   await expect(card.getByText('Disponível sem internet')).toBeVisible();
 }
 
 /** Ends on the subject's topics. */
 export async function openSubject(device: BrowserDevice, subjectName: string): Promise<void> {
-  await device.openTab('Matérias');
-  await device.page.getByTestId(`subject-${subjectName}`).getByText(subjectName).click();
+  const card = await findSubjectCard(device, subjectName);
+  await card.getByText(subjectName).click();
 }
 
 /** Ends in the player, on questions of every level. Without `topicName`, takes the whole subject. */

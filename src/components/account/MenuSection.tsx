@@ -27,5 +27,5 @@ export function MenuSection({ title, children }: PropsWithChildren<{ title: stri
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: GAP.xs },
+  card: { padding: GAP.xs, paddingHorizontal: GAP.lg },
 });

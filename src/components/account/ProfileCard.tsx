@@ -24,13 +24,12 @@ function InitialAvatar({ name }: { name: string }) {
 export function ProfileCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { displayName, email, level, dailyGoal } = useProfile();
-  const name = displayName || email;
   const plan = level && t('account.plan', { level: t(`account.levels.${level}`), dailyGoal });
   return (
     <Card accessibilityHint={t('account.profileHint')} onPress={onPress}>
       <ListRow
-        leading={<InitialAvatar name={name} />}
-        title={name}
+        leading={<InitialAvatar name={displayName || email} />}
+        title={displayName || t('account.unnamedProfile')}
         subtitle={plan ?? undefined}
         hasChevron
       />

@@ -3,6 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useTranslation } from 'react-i18next';
 
+import { ignoreError } from '../../lib/appError';
 import type { DateTimePickerProps } from '../../lib/services/appServices';
 import { usePalette } from '../../theme/usePalette';
 import { DateTimePickerSheet } from './DateTimePickerSheet';
@@ -16,11 +17,16 @@ function AndroidDialogPicker(props: DateTimePickerProps) {
       value: props.initialValue,
       onValueChange: (_event, value) => props.onConfirm(value),
       onDismiss: props.onDismiss,
+      // Otherwise the parent would keep this component mounted, and could never reopen the dialog.
+      onError: props.onDismiss,
     }),
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    return () => {
+      DateTimePickerAndroid.dismiss(props.mode).catch(ignoreError);
+    };
+  }, [props.mode]);
   return null;
 }
 

@@ -5,6 +5,7 @@ import type { ReminderService } from '../services/reminderService';
 const REMINDER_ID = 'review-reminder';
 const CHANNEL_ID = 'reminders';
 
+/** Sets no notification handler, so the reminder is not shown while the app is in the foreground. */
 export const notificationReminderService: ReminderService = {
   async requestPermission(channelName) {
     // Android 13 shows the permission prompt only after a channel exists.
@@ -12,8 +13,9 @@ export const notificationReminderService: ReminderService = {
       name: channelName,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    const permission = await Notifications.requestPermissionsAsync();
-    return permission.granted;
+    // From Android 13, only `status` also checks that the app's notifications are enabled.
+    const { status } = await Notifications.requestPermissionsAsync();
+    return status === Notifications.PermissionStatus.GRANTED;
   },
 
   async scheduleReminder({ time, title, body }) {
@@ -28,7 +30,10 @@ export const notificationReminderService: ReminderService = {
     });
   },
 
-  cancelReminder: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+  async cancelReminder() {
+    await Notifications.cancelScheduledNotificationAsync(REMINDER_ID);
+    await Notifications.dismissAllNotificationsAsync();
+  },
 
   addTapListener(listener) {
     function reportTap(): void {

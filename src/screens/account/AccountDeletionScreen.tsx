@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteAccountButton } from '../../components/account/DeleteAccountButton';
 import { DeletedDataList } from '../../components/account/DeletedDataList';
+import { SignedInAddress } from '../../components/account/SignedInAddress';
 import { StoreManagementButton } from '../../components/premium/StoreManagementButton';
 import { Heading } from '../../components/ui/Heading';
 import { Notice } from '../../components/ui/Notice';
 import { Page } from '../../components/ui/Page';
 import { TopBar } from '../../components/ui/TopBar';
 import { Typography } from '../../components/ui/Typography';
-import { useProfile } from '../../hooks/account/useProfile';
 import { useIsOffline } from '../../hooks/review/useIsOffline';
 
 export function AccountDeletionScreen() {
   const { t } = useTranslation();
-  const { email } = useProfile();
   const isOffline = useIsOffline();
   return (
     <Page
@@ -28,7 +27,8 @@ export function AccountDeletionScreen() {
       }
     >
       <Heading variant="pageTitle">{t('account.deletion.heading')}</Heading>
-      <Typography tone="neutral">{t('account.deletion.introduction', { email })}</Typography>
+      <SignedInAddress />
+      <Typography tone="neutral">{t('account.deletion.introduction')}</Typography>
       <DeletedDataList />
       <Notice
         tone="premium"

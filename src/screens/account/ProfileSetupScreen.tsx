@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Heading } from '../../components/ui/Heading';
 import { Page } from '../../components/ui/Page';
+import { TextLink } from '../../components/ui/TextLink';
 import { useProfileForm } from '../../hooks/account/useProfileForm';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { GAP } from '../../theme/tokens';
@@ -32,13 +33,7 @@ export function ProfileSetupScreen() {
       </Heading>
       <ProfileFields control={control} />
       <SignedInAddress>
-        <Button
-          label={t('profile.changeEmail')}
-          variant="text"
-          size="small"
-          isLoading={signOut.isPending}
-          onPress={signOut.mutate}
-        />
+        <TextLink label={t('profile.changeEmail')} onPress={() => signOut.mutate()} />
       </SignedInAddress>
     </Page>
   );

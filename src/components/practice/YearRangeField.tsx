@@ -1,9 +1,13 @@
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionFilter } from '../../domain/content/questionFilter';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/tokens';
 import { Column, Row } from '../ui/Flex';
 import { FormField } from '../ui/FormField';
 import { SelectField } from '../ui/SelectField';
+
+const MIN_FIELD_WIDTH = 136;
 
 type Props = {
   /** In ascending order. */
@@ -14,6 +18,9 @@ type Props = {
 
 export function YearRangeField({ years, filter, onChange }: Props) {
   const { t } = useTranslation();
+  // With large text the fields stack, rather than cut off the year.
+  const minWidth =
+    MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
   const firstYear = years[0];
   const lastYear = years.at(-1);
   if (firstYear === undefined || lastYear === undefined) return null;
@@ -36,8 +43,8 @@ export function YearRangeField({ years, filter, onChange }: Props) {
 
   return (
     <FormField label={t('practice.year')}>
-      <Row gap="md">
-        <Column isExpanded>
+      <Row gap="md" isWrapping>
+        <Column isExpanded style={{ minWidth }}>
           <SelectField
             label={t('practice.minYear')}
             isLabelHidden
@@ -49,7 +56,7 @@ export function YearRangeField({ years, filter, onChange }: Props) {
             onChange={(year) => setRange(year, maxYear)}
           />
         </Column>
-        <Column isExpanded>
+        <Column isExpanded style={{ minWidth }}>
           <SelectField
             label={t('practice.maxYear')}
             isLabelHidden

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogRefresh } from '../../hooks/content/useCatalogRefresh';
+import { useSyncNow, useSyncState } from '../../hooks/sync/useSync';
+import { AppError } from '../../lib/appError';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
 
-/** Fills the page until this device has a catalog. */
+/** Fills the page until a sync has fetched this device's first catalog. */
 export function CatalogLoader() {
   const { t } = useTranslation();
-  const { error, refetch } = useCatalogRefresh();
-  if (!error) return <LoadingState message={t('subjects.loading')} />;
-  return <ErrorState error={error} onRetry={refetch} offlineMessage={t('subjects.offline')} />;
+  const { status, errorCode } = useSyncState();
+  const syncNow = useSyncNow();
+  if (status === 'idle' || status === 'syncing')
+    return <LoadingState message={t('subjects.loading')} />;
+  const error = new AppError(errorCode ?? 'network_unavailable', `Sync status is ${status}`);
+  return <ErrorState error={error} onRetry={syncNow} offlineMessage={t('subjects.offline')} />;
 }

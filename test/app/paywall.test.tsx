@@ -20,6 +20,14 @@ async function startOnPaywall() {
   return { ...app, billing: app.device.services.billing };
 }
 
+it('replaces the Mock Builder for a free user', async () => {
+  await startApp();
+
+  await pressButton('Simulado');
+
+  expect(await screen.findByText('Estude com o Certame Premium')).toBeOnTheScreen();
+});
+
 it('returns to the previous screen when closed', async () => {
   await startOnPaywall();
 

@@ -211,6 +211,18 @@ describe('the subscription screen', () => {
     expect(await screen.findByText('Ativo, com tudo liberado')).toBeOnTheScreen();
   });
 
+  it('drops the result of an earlier restore after a purchase', async () => {
+    await startOnSubscription();
+    await pressButton('Restaurar compra');
+    await screen.findByText('Nenhuma assinatura ativa');
+
+    await pressButton('Conhecer o Premium');
+    await pressButton('Assinar');
+    await screen.findByText('Ativo, com tudo liberado');
+
+    expect(screen.queryByText('Nenhuma assinatura ativa')).toBeNull();
+  });
+
   it('restores a purchase', async () => {
     const { device } = await startOnSubscription();
     device.services.billing.receipts = [{ store: 'googlePlay', token: 'premium_annual.1' }];

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { GuideQuestionFooter } from '../../components/guides/GuideQuestionFooter';
-import { GuideSection } from '../../components/guides/GuideSection';
+import { GuideSectionCard } from '../../components/guides/GuideSectionCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { QueryContent } from '../../components/ui/QueryContent';
@@ -44,7 +44,7 @@ export function GuideReaderScreen({ route, navigation }: ScreenProps<'GuideReade
           outline ? (
             <View ref={contentRef} style={styles.sections}>
               {sections.map((section) => (
-                <GuideSection
+                <GuideSectionCard
                   key={section.order}
                   reader={reader}
                   section={section}

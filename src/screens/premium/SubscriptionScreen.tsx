@@ -19,15 +19,20 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   const accessLevel = useVerifiedAccessLevel();
   const verification = useVerifyEntitlement();
   const billingRequest = useBillingRequest();
+
+  function openPaywall(): void {
+    // A purchase would make the result of an earlier restore obsolete.
+    billingRequest.reset();
+    navigation.navigate('Paywall');
+  }
+
   return (
     <Page
       header={<TopBar title={t('premium.subscription.title')} />}
       footer={
         <>
-          {billingRequest.noticeName && <BillingNotice name={billingRequest.noticeName} />}
-          <ErrorNotice error={billingRequest.error} />
           {accessLevel === 'free' && (
-            <Button label={t('premium.viewPlans')} onPress={() => navigation.navigate('Paywall')} />
+            <Button label={t('premium.viewPlans')} onPress={openPaywall} />
           )}
           {accessLevel === 'unverified' && (
             <Button
@@ -46,6 +51,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
         </>
       }
     >
+      {accessLevel !== 'premium' && billingRequest.noticeName && (
+        <BillingNotice name={billingRequest.noticeName} />
+      )}
+      <ErrorNotice error={billingRequest.error} />
       <SubscriptionCard />
       <Card>
         <Heading>{t('premium.subscription.benefitsTitle')}</Heading>

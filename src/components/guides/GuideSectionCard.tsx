@@ -15,7 +15,7 @@ import { SectionHeader } from './SectionHeader';
 
 type Props = { reader: GuideReader; section: GuideSectionOutline; scrollToView: ScrollToView };
 
-export function GuideSection({ reader, section, scrollToView }: Props) {
+export function GuideSectionCard({ reader, section, scrollToView }: Props) {
   const { t } = useTranslation();
   const cardRef = useRef<View>(null);
   const { position, sectionQuery } = reader;
@@ -30,22 +30,23 @@ export function GuideSection({ reader, section, scrollToView }: Props) {
           isExpanded={isExpanded}
           onPress={() => position.toggleSection(section)}
         />
-        {isExpanded && isLocked && (
+        {isExpanded && (
           <FirstLayoutObserver onFirstLayout={() => scrollToView(cardRef)}>
-            <VerificationPrompt />
-          </FirstLayoutObserver>
-        )}
-        {isExpanded && !isLocked && (
-          <QueryContent query={sectionQuery} offlineMessage={t('guides.sectionOffline')}>
-            {(chunk) => (
-              <SectionBody
-                reader={reader}
-                chunk={chunk}
-                cardRef={cardRef}
-                scrollToView={scrollToView}
-              />
+            {isLocked ? (
+              <VerificationPrompt />
+            ) : (
+              <QueryContent query={sectionQuery} offlineMessage={t('guides.sectionOffline')}>
+                {(chunk) => (
+                  <SectionBody
+                    reader={reader}
+                    chunk={chunk}
+                    cardRef={cardRef}
+                    scrollToView={scrollToView}
+                  />
+                )}
+              </QueryContent>
             )}
-          </QueryContent>
+          </FirstLayoutObserver>
         )}
       </Card>
     </View>

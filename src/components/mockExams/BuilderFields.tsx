@@ -35,7 +35,7 @@ export function BuilderFields({ builder }: { builder: ExamBuilderState }) {
           offlineMessage={t('mockExams.builder.indexUnavailable')}
         />
       )}
-      {subjectIds.length > 0 && pool?.hasUnavailableValues && (
+      {pool?.hasUnavailableValues && (
         <Notice tone="neutral" icon="information" message={t('mockExams.builder.ignoredValues')} />
       )}
       {pool && (

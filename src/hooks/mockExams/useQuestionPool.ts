@@ -8,7 +8,10 @@ import { useUserData } from '../../store/appContext';
 import { useProfile } from '../account/useProfile';
 import { useContentRevision } from '../content/useCatalog';
 
-/** `pool` describes the previous `subjectIds` while `indexQuery.isPlaceholderData`. */
+/**
+ * `pool` is undefined without subjects, and describes the previous `subjectIds` while
+ * `indexQuery.isPlaceholderData`.
+ */
 export function useQuestionPool(subjectIds: string[], selectedFilter: MockFilter) {
   const { content } = useUserData();
   const profileLevel = useProfile().level;
@@ -21,7 +24,7 @@ export function useQuestionPool(subjectIds: string[], selectedFilter: MockFilter
     },
     placeholderData: keepPreviousData,
   });
-  const source = indexQuery.data;
+  const source = subjectIds.length > 0 ? indexQuery.data : undefined;
   const pool = useMemo(
     () => source && buildQuestionPool(source, selectedFilter, profileLevel),
     [source, selectedFilter, profileLevel],

@@ -56,7 +56,7 @@ export function MockExamsScreen() {
             items={history}
             getKey={({ exam }) => exam.id}
             renderCard={(results) => <PastExamCard results={results} />}
-            emptyState={hasRunningExam ? undefined : <ExamIntroduction />}
+            emptyState={<ExamIntroduction />}
             onRefresh={syncNow}
           />
         )}

@@ -6,7 +6,6 @@ import { MIN_MOCK_QUESTION_COUNT } from '@certame/contract';
 import type { ExamBuilderState } from '../../hooks/mockExams/useExamBuilder';
 import { MatchCountSummary } from '../practice/MatchCountSummary';
 import { Button } from '../ui/Button';
-import { ErrorNotice } from '../ui/ErrorNotice';
 import { Typography } from '../ui/Typography';
 
 export function BuilderFooter({ builder }: { builder: ExamBuilderState }) {
@@ -29,7 +28,6 @@ export function BuilderFooter({ builder }: { builder: ExamBuilderState }) {
   const advice = getAdvice();
   return (
     <>
-      <ErrorNotice error={builder.startError} />
       {advice === null ? (
         <MatchCountSummary matchCount={matchCount} />
       ) : (

@@ -26,7 +26,7 @@ export function useExamBuilder(catalog: Catalog, previousExam: MockExam | undefi
   const { indexQuery, pool } = useQuestionPool(subjectIds, filterField.value);
   const matchCount = indexQuery.isPlaceholderData ? undefined : pool?.matchCount;
 
-  const { startExam, isStarting, startError } = useStartExam();
+  const { startExam, isStarting } = useStartExam();
   const submitForm = handleSubmit(({ questionCount, timeLimitMin }) => {
     if (pool) startExam({ pool, subjectIds, questionCount, timeLimitMin });
   });
@@ -46,6 +46,5 @@ export function useExamBuilder(catalog: Catalog, previousExam: MockExam | undefi
     canStart: formState.isValid && (matchCount ?? 0) >= MIN_MOCK_QUESTION_COUNT,
     startExam: () => void submitForm(),
     isStarting,
-    startError,
   };
 }

@@ -1,13 +1,12 @@
+import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { selectMockQuestions } from '../../domain/content/mockSelection';
 import { createAnsweredPredicate } from '../../domain/content/practiceFilters';
 import type { QuestionPool } from '../../domain/mockExam/questionPool';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUserData } from '../../store/appContext';
-
-const MUTATION_KEY = ['startMockExam'];
+import { useAction } from '../useAction';
 
 type ExamRequest = {
   pool: QuestionPool;
@@ -20,7 +19,8 @@ type ExamRequest = {
 /** Draws and stores an exam, then replaces the builder with the runner. */
 export function useStartExam() {
   const navigation = useNavigation<ScreenProps<'MockBuilder'>['navigation']>();
-  const queryClient = useQueryClient();
+  // `mutation.isPending` is still false for the second tap of a double tap.
+  const isRequestedRef = useRef(false);
   const { mockExams, progress } = useUserData();
 
   async function createExam({ pool, questionCount, ...definition }: ExamRequest): Promise<string> {
@@ -35,19 +35,18 @@ export function useStartExam() {
     return mockExams.startExam({ ...definition, boardIds: filter.boardIds ?? [], questions });
   }
 
-  const mutation = useMutation({ mutationKey: MUTATION_KEY, mutationFn: createExam });
+  const mutation = useAction(createExam);
 
   function startExam(request: ExamRequest): void {
-    // `mutation.isPending` is still false for the second tap of a double tap.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
+    if (isRequestedRef.current) return;
+    isRequestedRef.current = true;
     mutation.mutate(request, {
       onSuccess: (examId) => navigation.replace('MockRunner', { examId }),
+      onError: () => {
+        isRequestedRef.current = false;
+      },
     });
   }
 
-  return {
-    startExam,
-    isStarting: mutation.isPending || mutation.isSuccess,
-    startError: mutation.error,
-  };
+  return { startExam, isStarting: mutation.isPending || mutation.isSuccess };
 }

@@ -196,6 +196,18 @@ describe('starting', () => {
     expect(screen.getByLabelText('Quantidade, questões')).toHaveDisplayValue('15');
   });
 
+  it('starts on a retry after a failure', async () => {
+    const { device } = await startBuilder(buildQuestions(20));
+    const restoreWrites = device.failWrites(/runningExamIndex/);
+    await pressButton('Começar simulado');
+    await screen.findByText(/^O aparelho está sem espaço/);
+    restoreWrites();
+
+    await pressButton('Começar simulado');
+
+    expect(await screen.findByText('Questão 1 de 20')).toBeOnTheScreen();
+  });
+
   it('creates one exam on a double tap', async () => {
     await startBuilder(buildQuestions(20));
     const button = await screen.findByRole('button', { name: 'Começar simulado', disabled: false });

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
+import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
 import { useStartTopicPractice } from '../../hooks/practice/useStartTopicPractice';
 import { useFocusTopics } from '../../hooks/progress/useFocusTopics';
-import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
 import { GAP } from '../../theme/tokens';
 import { AccuracyRing } from '../accuracy/AccuracyRing';
 import { Button } from '../ui/Button';

@@ -12,6 +12,9 @@ const { scheduleNotificationAsync, cancelScheduledNotificationAsync } =
 
 const SCHEDULE = { time: { hour: 6, minute: 45 }, title: 'Hora de revisar', body: 'Vamos lá' };
 
+// On iOS, the library logs that it has no notification channels.
+jest.spyOn(console, 'debug').mockImplementation(() => {});
+
 it.each([
   { status: 'granted', granted: true, expected: true },
   { status: 'denied', granted: false, expected: false },

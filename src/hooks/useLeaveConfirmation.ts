@@ -28,10 +28,10 @@ export function useLeaveConfirmation(hasUnsavedInput: boolean) {
   }
 
   const dialogProps = blockedAction && {
-    title: t('notes.discard.title'),
-    message: t('notes.discard.message'),
-    confirmLabel: t('notes.discard.confirm'),
-    cancelLabel: t('notes.discard.cancel'),
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
     isDestructive: true,
     onConfirm: () => navigation.dispatch(blockedAction),
     onCancel: () => setBlockedAction(null),

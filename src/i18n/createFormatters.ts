@@ -32,6 +32,9 @@ export function createFormatters(language: Language) {
       formatDateParts(date, { day: 'numeric', month: 'short' }),
     formatWeekday: (date: LocalDate) => formatDateParts(date, { weekday: 'short' }),
     formatTime: (instant: Date) =>
-      instant.toLocaleTimeString(language, { hour: '2-digit', minute: '2-digit' }),
+      instant.toLocaleTimeString(language, {
+        hour: language === 'en' ? 'numeric' : '2-digit',
+        minute: '2-digit',
+      }),
   };
 }

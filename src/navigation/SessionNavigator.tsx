@@ -1,3 +1,4 @@
+import { useReminderSchedule } from '../hooks/account/useReminderSchedule';
 import { useSignInState } from '../hooks/signIn/useSignIn';
 import { UserDataContext } from '../store/appContext';
 import { QueryProvider } from '../store/QueryProvider';
@@ -7,6 +8,7 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 /** Each session has its own navigation state and query cache, so nothing outlives a sign-out. */
 export function SessionNavigator() {
   const { userData } = useSignInState();
+  useReminderSchedule();
   return (
     <QueryProvider key={userData?.userId}>
       <UserDataContext value={userData}>

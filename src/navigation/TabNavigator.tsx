@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useReminderNavigation } from '../hooks/account/useReminderNavigation';
-import { useReminderSchedule } from '../hooks/account/useReminderSchedule';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MockExamsScreen } from '../screens/mockExams/MockExamsScreen';
@@ -13,7 +12,6 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
-  useReminderSchedule();
   useReminderNavigation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

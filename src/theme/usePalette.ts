@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
 
@@ -13,8 +13,8 @@ export function usePalette(): Palette {
 export function createThemedStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (palette: Palette) => Styles): () => Styles {
-  const lightStyles = buildStyles(LIGHT_PALETTE);
-  const darkStyles = buildStyles(DARK_PALETTE);
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
   return function useStyles() {
     return usePalette().isDark ? darkStyles : lightStyles;
   };

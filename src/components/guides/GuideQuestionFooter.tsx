@@ -4,7 +4,7 @@ import type { QuestionReference } from '@certame/contract';
 
 import { useGuideQuestion } from '../../hooks/guides/useGuideQuestion';
 import type { SectionQuestions } from '../../hooks/guides/useSectionQuestions';
-import { useDoubleTapGuard } from '../../hooks/player/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useConfirmAnswer } from '../../hooks/question/useConfirmAnswer';
 import { useQuestionTimer } from '../../hooks/question/useQuestionTimer';
 import { AnswerVerdict } from '../question/AnswerVerdict';

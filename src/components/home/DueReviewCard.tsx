@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { countDueCards } from '../../domain/progress/reviewQueue';
-import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useVerifiedAccessLevel } from '../../hooks/premium/useEntitlement';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
 import { useToday } from '../../hooks/useToday';
 import { Tag } from '../ui/Tag';
-import { NavigationCard } from './NavigationCard';
+import { NavigationCard } from '../ui/NavigationCard';
 
 export function DueReviewCard() {
   const { t } = useTranslation();

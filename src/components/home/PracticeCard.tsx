@@ -6,7 +6,7 @@ import { useCatalogLookup } from '../../hooks/content/useCatalog';
 import { useResumableSession } from '../../hooks/home/useResumableSession';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
 import { describeSessionSource } from './describeSessionSource';
-import { NavigationCard } from './NavigationCard';
+import { NavigationCard } from '../ui/NavigationCard';
 
 /** Home's main action: continue the unfinished practice session, or choose a subject. */
 export function PracticeCard() {

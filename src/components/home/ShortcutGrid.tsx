@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import type { IconName } from '../../theme/icons';
 import type { Tone } from '../../theme/palettes';
 import { GAP } from '../../theme/tokens';

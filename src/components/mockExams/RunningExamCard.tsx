@@ -9,7 +9,7 @@ import { useAutoSubmission } from '../../hooks/mockExams/useAutoSubmission';
 import { useOpenPendingResults } from '../../hooks/mockExams/usePendingResults';
 import { useRunningExams } from '../../hooks/mockExams/useRunningExams';
 import { useClockValue } from '../../hooks/useClockValue';
-import { NavigationCard } from '../home/NavigationCard';
+import { NavigationCard } from '../ui/NavigationCard';
 
 function ResumeCard({ exam }: { exam: MockExam }) {
   const { t } = useTranslation();

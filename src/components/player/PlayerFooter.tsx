@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PracticeSession } from '../../domain/practiceSession';
-import { useDoubleTapGuard } from '../../hooks/player/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { PlayerQuestionState } from '../../hooks/player/usePlayerQuestion';
 import type { SessionNavigation } from '../../hooks/player/useSessionNavigation';
 import { AnswerVerdict } from '../question/AnswerVerdict';

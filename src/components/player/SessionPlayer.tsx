@@ -1,5 +1,5 @@
 import type { PracticeSession } from '../../domain/practiceSession';
-import { useDoubleTapGuard } from '../../hooks/player/useDoubleTapGuard';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useSessionNavigation } from '../../hooks/player/useSessionNavigation';
 import { QuestionPrefetcher } from '../question/QuestionPrefetcher';
 import { PlayerQuestion } from './PlayerQuestion';

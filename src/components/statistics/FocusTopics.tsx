@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { useIsNarrowLayout } from '../../hooks/home/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStartTopicPractice } from '../../hooks/practice/useStartTopicPractice';
 import { useFocusTopics } from '../../hooks/progress/useFocusTopics';
 import { GAP } from '../../theme/tokens';

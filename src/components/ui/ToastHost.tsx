@@ -23,6 +23,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: CONTROL_HEIGHT + GAP.xl, paddingHorizontal: GAP.sm },
+  wrapper: { bottom: 2 * CONTROL_HEIGHT + GAP.xs, paddingHorizontal: GAP.sm },
   toast: { borderRadius: CORNER.card },
 });

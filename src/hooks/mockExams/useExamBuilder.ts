@@ -4,7 +4,7 @@ import { MIN_MOCK_QUESTION_COUNT, type Catalog, type MockExam } from '@certame/c
 
 import type { MockFilter } from '../../domain/content/mockSelection';
 import { useDownloads } from '../downloads/useDownloads';
-import { useIsOffline } from '../review/useIsOffline';
+import { useIsOffline } from '../sync/useIsOffline';
 import { useExamForm } from './useExamForm';
 import { useQuestionPool } from './useQuestionPool';
 import { useStartExam } from './useStartExam';

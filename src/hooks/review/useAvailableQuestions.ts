@@ -3,7 +3,7 @@ import type { QuestionReference } from '@certame/contract';
 import { MAX_PRACTICE_QUESTION_COUNT } from '../../domain/practiceSession';
 import { useQuestions } from '../content/useQuestion';
 import { useDownloads } from '../downloads/useDownloads';
-import { useIsOffline } from './useIsOffline';
+import { useIsOffline } from '../sync/useIsOffline';
 
 /** Returns the `questions` that can be opened now: all when online, the stored ones when offline. */
 export function useAvailableQuestions(questions: QuestionReference[]) {

@@ -9,7 +9,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Page } from '../../components/ui/Page';
 import { TopBar } from '../../components/ui/TopBar';
 import { Typography } from '../../components/ui/Typography';
-import { useIsOffline } from '../../hooks/review/useIsOffline';
+import { useIsOffline } from '../../hooks/sync/useIsOffline';
 
 export function AccountDeletionScreen() {
   const { t } = useTranslation();

@@ -20,7 +20,7 @@ export function openTab(name: Name): Promise<void> {
 }
 
 export async function setSwitch(name: Name, isOn: boolean): Promise<void> {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 /** Replaces the text of the input with this label, as a paste does. */
@@ -30,7 +30,7 @@ export async function fillInput(label: Name, text: string): Promise<void> {
 
 /** Opens the dropdown with this label and presses one of its items. */
 export async function selectDropdownItem(fieldLabel: string, itemLabel: string): Promise<void> {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${fieldLabel}: (?!.* flatlist$)`)));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${fieldLabel}:(?!.* flatlist$)`)));
   fireEvent.press(await screen.findByLabelText(itemLabel));
 }
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '../../theme/icons';
 import type { Tone } from '../../theme/palettes';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 
 type Props = {
   icon: IconName;

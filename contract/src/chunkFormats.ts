@@ -6,7 +6,6 @@ export const FIGURE_URL_PREFIX = 'figure:';
 
 export type AnswerOption = { key: OptionKey; text: string };
 
-/** A question chunk is the base64 of the raw DEFLATE of a JSON array of these. */
 export type Question = QuestionReference & {
   boardId: string;
   boardName: string;
@@ -31,19 +30,34 @@ export type Question = QuestionReference & {
   updatedAt: string;
 };
 
+/** A question chunk is this object as JSON. */
+export type QuestionChunk = {
+  ids: string[];
+  /** For each id, the byte offset at which its line ends in the inflated text. */
+  endOffsets: number[];
+  /** The base64 of the raw DEFLATE of JSON Lines, with one `Question` per line. */
+  deflatedLines: string;
+};
+
+/** The character code of "0", which stands for `values[0]` in `IndexColumn.codes`. */
+export const FIRST_COLUMN_CODE = 48;
+
+/**
+ * A dictionary-encoded column: the rows 2024, 2020, 2024 are `values: [2024, 2020], codes: '010'`.
+ * A phone parses one string many times faster than an array with an element per row.
+ */
+export type IndexColumn<Value> = { values: Value[]; codes: string };
+
 /** An index chunk is this object as JSON: parallel columns with one row per question. */
 export type IndexChunk = {
-  ids: string[];
-  boardIds: string[];
-  years: number[];
-  /** Indexes into `EDUCATION_LEVELS`. */
-  levels: number[];
-  /** Indexes into `QUESTION_TYPES`. */
-  types: number[];
-  /** Indexes into `QUESTION_STATUSES`. */
-  statuses: number[];
+  /** Comma-separated. */
+  ids: string;
+  boardIds: IndexColumn<string>;
+  years: IndexColumn<number>;
+  levels: IndexColumn<EducationLevel>;
+  statuses: IndexColumn<QuestionStatus>;
   /** The `number` of the topic's question chunk that holds the question. */
-  chunkNumbers: number[];
+  chunkNumbers: IndexColumn<number>;
 };
 
 /** A guide section chunk is this object as JSON. Its questions are of the guide's subject. */

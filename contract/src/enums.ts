@@ -1,4 +1,3 @@
-// Index chunks store indexes into these three arrays, so new values go at the end.
 export const EDUCATION_LEVELS = ['elementary', 'middle', 'higher'] as const;
 export const QUESTION_TYPES = ['multiple', 'trueFalse'] as const;
 export const QUESTION_STATUSES = ['active', 'annulled', 'removed'] as const;

@@ -11,7 +11,7 @@ export function buildIndex(questions: Question[]): QuestionIndex {
       ...question,
       chunkNumber: Math.floor(rowIndex / MAX_QUESTIONS_PER_CHUNK),
     }));
-    const indexChunk = JSON.parse(encodeIndexChunk(rows).content) as IndexChunk;
-    return { ...indexChunk, subjectId: getCell(group, 0).subjectId, topicId };
+    const columns = JSON.parse(encodeIndexChunk(rows).content) as IndexChunk;
+    return { subjectId: getCell(group, 0).subjectId, topicId, columns };
   });
 }

@@ -86,8 +86,8 @@ describeContract('pack', (it) => {
     const [content = ''] = await fetchContents(api, indexChunks);
 
     expect(JSON.parse(content)).toMatchObject({
-      ids: [question.id],
-      chunkNumbers: [questionChunks[0]?.number],
+      ids: question.id,
+      chunkNumbers: { values: [questionChunks[0]?.number], codes: '0' },
     });
   });
 
@@ -131,6 +131,21 @@ describeContract('pack', (it) => {
     await server.setQuestionStatus(question.id, 'removed');
 
     expect(await fetchQuestions(api, question.subjectId)).toMatchObject([{ stem: 'Outra.' }]);
+  });
+
+  it('lists the id of a removed question', async ({ server, api, source, question }) => {
+    await server.publishQuestions([{ ...source, stem: 'Outra.' }]);
+
+    await server.setQuestionStatus(question.id, 'removed');
+
+    const manifest = await api.content.getManifest(question.subjectId);
+    expect(manifest?.body.removedQuestionIds).toEqual([question.id]);
+  });
+
+  it('omits figureChunks from a chunk without figures', async ({ api, question }) => {
+    const { questionChunks } = await fetchFirstTopic(api, question.subjectId);
+
+    expect(questionChunks[0]).not.toHaveProperty('figureChunks');
   });
 
   it('refuses an unknown chunk hash', async ({ api }) => {

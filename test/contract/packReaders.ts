@@ -23,7 +23,8 @@ export async function fetchContents(api: Api, references: ChunkReference[]): Pro
 
 export async function fetchQuestions(api: Api, subjectId: string) {
   const { questionChunks } = await fetchFirstTopic(api, subjectId);
-  return (await fetchContents(api, questionChunks)).flatMap(decodeQuestionChunk);
+  const chunks = (await fetchContents(api, questionChunks)).map(decodeQuestionChunk);
+  return chunks.flatMap(({ ids, findQuestion }) => ids.map(findQuestion));
 }
 
 export async function fetchGuideSection(api: Api, subjectId: string, order: number) {

@@ -61,7 +61,6 @@ export function buildPackTopic(
   const entries = [...state.questions.values()]
     .filter(({ question }) => question.subjectId === subjectId && question.topicId === topic.id)
     .filter(({ question }) => question.status !== 'removed');
-  const figureHashes = entries.flatMap((entry) => entry.question.figureHashes);
   const guide = state.guidesByTopicId.get(topic.id);
   return {
     ...topic,
@@ -73,9 +72,11 @@ export function buildPackTopic(
     }),
     questionChunks: groupEntries(entries, 1).map(([number, group]) => {
       const questions = group.map((entry) => entry.question);
-      return { ...storeChunk(state, encodeQuestionChunk(questions)), number };
+      const reference = { ...storeChunk(state, encodeQuestionChunk(questions)), number };
+      const figureHashes = questions.flatMap((question) => question.figureHashes);
+      if (figureHashes.length === 0) return reference;
+      return { ...reference, figureChunks: listFigureChunks(state, figureHashes) };
     }),
-    figureChunks: listFigureChunks(state, figureHashes),
     guide: guide ? buildGuideOutline(state, guide) : null,
   };
 }

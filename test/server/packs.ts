@@ -8,7 +8,7 @@ export function listPackChunks(topics: PackTopic[], tier: 'free' | 'premium'): C
   return topics.flatMap((topic) => [
     ...topic.indexChunks,
     ...topic.questionChunks,
-    ...topic.figureChunks,
+    ...topic.questionChunks.flatMap((chunk) => chunk.figureChunks ?? []),
     ...(topic.guide?.sections ?? [])
       .filter((section) => tier === 'premium' || !section.isPremium)
       .flatMap((section) => [section.chunk, ...section.figureChunks]),
@@ -25,6 +25,12 @@ function listTopicIds(state: ContentState, subjectId: string): string[] {
   return [...new Set(topicIds)];
 }
 
+function listRemovedQuestionIds(state: ContentState, subjectId: string): string[] {
+  return [...state.questions.values()]
+    .filter(({ question }) => question.subjectId === subjectId && question.status === 'removed')
+    .map(({ question }) => question.id);
+}
+
 /** Publishes the next version of a subject. */
 export function rebuildPack(state: ContentState, subjectId: string, updatedAt: string): void {
   const details = state.subjectDetails.get(subjectId);
@@ -35,8 +41,9 @@ export function rebuildPack(state: ContentState, subjectId: string, updatedAt: s
     return buildPackTopic(state, subjectId, { id, name, order: index + 1 });
   });
   for (const { hash } of listPackChunks(topics, 'free')) state.freeChunkHashes.add(hash);
+  const removedQuestionIds = listRemovedQuestionIds(state, subjectId);
   state.packs.set(subjectId, {
-    manifest: { subjectId, version, topics },
+    manifest: { subjectId, version, topics, removedQuestionIds },
     subject: {
       id: subjectId,
       name: details?.name ?? subjectId,
@@ -46,7 +53,7 @@ export function rebuildPack(state: ContentState, subjectId: string, updatedAt: s
       updatedAt,
       questionCount: sumValues(topics.map((topic) => topic.questionCount)),
       sizeBytes: sumValues(listPackChunks(topics, 'premium').map((chunk) => chunk.size)),
-      topics: topics.map(({ indexChunks, questionChunks, figureChunks, guide, ...topic }) => topic),
+      topics: topics.map(({ indexChunks, questionChunks, guide, ...topic }) => topic),
     },
   });
 }

@@ -1,6 +1,13 @@
 import { inflateRawSync } from 'node:zlib';
 
-import type { Catalog, ChunkBatch, PackManifest, PackTopic, Question } from '@certame/contract';
+import type {
+  Catalog,
+  ChunkBatch,
+  PackManifest,
+  PackTopic,
+  Question,
+  QuestionChunk,
+} from '@certame/contract';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
@@ -99,8 +106,10 @@ export function setUpContentFixture() {
     for (const subject of await listSubjects()) {
       const { topics } = await getJson<PackManifest>(`/subjects/${subject.id}/pack`);
       for (const { hash } of topics.flatMap((topic) => topic.questionChunks)) {
-        const deflated = Buffer.from(await getChunkContent(hash), 'base64');
-        questionChunks.push(JSON.parse(inflateRawSync(deflated).toString()) as Question[]);
+        const { deflatedLines } = JSON.parse(await getChunkContent(hash)) as QuestionChunk;
+        const text = inflateRawSync(Buffer.from(deflatedLines, 'base64')).toString();
+        const lines = text.trimEnd().split('\n');
+        questionChunks.push(lines.map((line) => JSON.parse(line) as Question));
       }
     }
     return questionChunks;

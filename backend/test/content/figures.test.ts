@@ -10,7 +10,13 @@ import { convertFigure, getFigureBytes } from '../../src/content/figures/convert
 import { importQuestions } from '../../src/content/questions/importQuestions';
 import { setQuestionStatus } from '../../src/content/questions/setQuestionStatus';
 import { runWithFiles, type TestFiles } from '../support/publishTestContent';
-import { buildPng, buildRowsCsv, listProblems, setUpContentFixture } from './contentFixture';
+import {
+  buildNumberedRows,
+  buildPng,
+  buildRowsCsv,
+  listProblems,
+  setUpContentFixture,
+} from './contentFixture';
 
 const { getChunkContent, getDatabase, getFirstTopic, importFiles, listQuestions } =
   setUpContentFixture();
@@ -50,12 +56,29 @@ describe('conversion', () => {
 });
 
 describe('publication', () => {
+  async function getFirstFigureHash(): Promise<string> {
+    const { questionChunks } = await getFirstTopic();
+    return questionChunks[0]?.figureChunks?.[0]?.hash ?? '';
+  }
+
+  it('lists a figure only under the question chunk that uses it', async () => {
+    const figureRow = { id: 'figure', stem: '![Mapa](a.png)', text_format: 'markdown' };
+    await importFiles({
+      'a.csv': buildRowsCsv([figureRow, ...buildNumberedRows(25)]),
+      'a.png': await buildPng(),
+    });
+
+    const { questionChunks } = await getFirstTopic();
+
+    expect(questionChunks.map((chunk) => chunk.figureChunks?.length)).toEqual([1, undefined]);
+  });
+
   it('replaces the path with the hash of a figure chunk in the manifest', async () => {
     await importMarkdown('Veja ![Mapa](figures/mapa (2).png).', {
       'bank/figures/mapa (2).png': await buildPng(),
     });
 
-    const hash = (await getFirstTopic()).figureChunks[0]?.hash;
+    const hash = await getFirstFigureHash();
     expect(await listQuestions()).toMatchObject([
       { stem: `Veja ![Mapa](figure:${hash}).`, figureHashes: [hash] },
     ]);
@@ -66,7 +89,7 @@ describe('publication', () => {
       'bank/a.png': await buildPng({ width: 40, height: 20 }),
     });
 
-    const content = await getChunkContent((await getFirstTopic()).figureChunks[0]?.hash);
+    const content = await getChunkContent(await getFirstFigureHash());
 
     expect(JSON.parse(content) as FigureChunk).toEqual({
       width: 40,
@@ -90,7 +113,7 @@ describe('publication', () => {
       ]),
       'a.png': await buildPng(),
     });
-    const hash = (await getFirstTopic()).figureChunks[0]?.hash ?? '';
+    const hash = await getFirstFigureHash();
 
     await setQuestionStatus(getDatabase(), 'q1', 'removed');
 

@@ -81,13 +81,12 @@ describe('chunk layout', () => {
     const { indexChunks } = await getFirstTopic();
 
     expect(JSON.parse(await getChunkContent(indexChunks[0]?.hash))).toEqual({
-      ids: ['q1', 'q2'],
-      boardIds: ['b1', 'b2'],
-      years: [2020, 2021],
-      levels: [0, 2],
-      types: [0, 0],
-      statuses: [0, 1],
-      chunkNumbers: [0, 0],
+      ids: 'q1,q2',
+      boardIds: { values: ['b1', 'b2'], codes: '01' },
+      years: { values: [2020, 2021], codes: '01' },
+      levels: { values: ['elementary', 'higher'], codes: '01' },
+      statuses: { values: ['active', 'annulled'], codes: '01' },
+      chunkNumbers: { values: [0], codes: '00' },
     });
   });
 
@@ -97,8 +96,8 @@ describe('chunk layout', () => {
     const { indexChunks } = await getFirstTopic();
 
     expect(JSON.parse(await getChunkContent(indexChunks[1]?.hash))).toMatchObject({
-      ids: ['q501'],
-      chunkNumbers: [20],
+      ids: 'q501',
+      chunkNumbers: { values: [20] },
     });
   });
 });

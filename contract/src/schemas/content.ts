@@ -46,6 +46,13 @@ export const CatalogSchema = Type.Object({
 
 const ChunkReferenceSchema = Type.Object({ hash: Type.String(), size: Type.Integer() });
 
+const QuestionChunkReferenceSchema = Type.Object({
+  ...ChunkReferenceSchema.properties,
+  number: Type.Integer(),
+  /** The figures of the chunk's questions. Absent when they have none. */
+  figureChunks: Type.Optional(Type.Array(ChunkReferenceSchema)),
+});
+
 const GuideSectionOutlineSchema = Type.Object({
   order: Type.Integer({ minimum: 1 }),
   kind: Type.Enum(GUIDE_SECTION_KINDS),
@@ -65,11 +72,7 @@ const GuideOutlineSchema = Type.Object({
 const PackTopicSchema = Type.Object({
   ...TopicSchema.properties,
   indexChunks: Type.Array(ChunkReferenceSchema),
-  questionChunks: Type.Array(
-    Type.Object({ ...ChunkReferenceSchema.properties, number: Type.Integer() }),
-  ),
-  /** Figures of the topic's questions. */
-  figureChunks: Type.Array(ChunkReferenceSchema),
+  questionChunks: Type.Array(QuestionChunkReferenceSchema),
   guide: buildNullableSchema(GuideOutlineSchema),
 });
 
@@ -77,6 +80,8 @@ export const PackManifestSchema = Type.Object({
   subjectId: IdSchema,
   version: Type.Integer(),
   topics: Type.Array(PackTopicSchema),
+  /** Distinguishes a removed question from one that is newer than this version. */
+  removedQuestionIds: Type.Array(IdSchema),
 });
 
 export const ChunkQuerySchema = Type.Object({
@@ -111,6 +116,7 @@ export type Topic = Static<typeof TopicSchema>;
 export type Subject = Static<typeof SubjectSchema>;
 export type Catalog = Static<typeof CatalogSchema>;
 export type ChunkReference = Static<typeof ChunkReferenceSchema>;
+export type QuestionChunkReference = Static<typeof QuestionChunkReferenceSchema>;
 export type GuideSectionOutline = Static<typeof GuideSectionOutlineSchema>;
 export type GuideOutline = Static<typeof GuideOutlineSchema>;
 export type PackTopic = Static<typeof PackTopicSchema>;

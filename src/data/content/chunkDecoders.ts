@@ -1,12 +1,45 @@
 import { toByteArray } from 'base64-js';
-import { inflateSync, strFromU8 } from 'fflate';
+import { Inflate, strFromU8 } from 'fflate';
 
-import type { Question } from '@certame/contract';
+import type { Question, QuestionChunk } from '@certame/contract';
+
+/** About one question. A multiple of 4, so that each slice is valid base64. */
+const BASE64_SLICE_LENGTH = 512;
 
 export function decodeJsonChunk<Value>(content: string): Value {
   return JSON.parse(content) as Value;
 }
 
-export function decodeQuestionChunk(content: string): Question[] {
-  return decodeJsonChunk(strFromU8(inflateSync(toByteArray(content))));
+/**
+ * Inflating is the slowest step of opening a question, so the chunk is inflated only as far as
+ * the requested question. A later request continues from there.
+ */
+export function decodeQuestionChunk(content: string) {
+  const { ids, endOffsets, deflatedLines } = decodeJsonChunk<QuestionChunk>(content);
+  const output = new Uint8Array(endOffsets.at(-1) ?? 0);
+  let inputOffset = 0;
+  let outputOffset = 0;
+  const inflater = new Inflate((bytes) => {
+    output.set(bytes, outputOffset);
+    outputOffset += bytes.length;
+  });
+
+  function inflateUntil(endOffset: number): void {
+    while (outputOffset < endOffset) {
+      const slice = deflatedLines.slice(inputOffset, inputOffset + BASE64_SLICE_LENGTH);
+      inputOffset += slice.length;
+      inflater.push(toByteArray(slice), inputOffset === deflatedLines.length);
+    }
+  }
+
+  function findQuestion(questionId: string): Question | null {
+    const lineIndex = ids.indexOf(questionId);
+    const endOffset = endOffsets[lineIndex];
+    if (endOffset === undefined) return null;
+    inflateUntil(endOffset);
+    const line = output.subarray(endOffsets[lineIndex - 1] ?? 0, endOffset);
+    return JSON.parse(strFromU8(line)) as Question;
+  }
+
+  return { ids, findQuestion };
 }

@@ -105,7 +105,8 @@ it('resumes an update that stopped at 60% without refetching', async () => {
 
   await reopenedContent.syncContent();
 
-  expect(listRequestedHashes()).toHaveLength(2);
+  // The last 2 of the 5 figures, and their question chunk.
+  expect(listRequestedHashes()).toHaveLength(3);
   expect(getDownload(reopenedContent)?.pack?.version).toBe(3);
 });
 
@@ -126,7 +127,8 @@ it('keeps the chunks of an interrupted first download through a garbage collecti
   await reopenedContent.removeDownload('direito');
   await reopenedContent.syncContent();
 
-  expect(listRequestedHashes()).toHaveLength(2);
+  // The last 2 of the 5 figures, and their question chunk.
+  expect(listRequestedHashes()).toHaveLength(3);
 });
 
 it('keeps the installed version when an update is cancelled', async () => {

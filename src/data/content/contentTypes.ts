@@ -55,7 +55,10 @@ export type ContentRepository = {
    */
   syncContent: () => Promise<void>;
 
-  /** Resolves when the download ends. It never rejects: a failure sets `errorCode` in `state`. */
+  /**
+   * Resolves when the first try ends. It never rejects: a failure sets `errorCode` in `state`, and
+   * a connection failure is retried with backoff.
+   */
   startDownload: (subjectId: string) => Promise<void>;
   /** Discards a first download. A cancelled update keeps the installed version. */
   cancelDownload: (subjectId: string) => Promise<void>;

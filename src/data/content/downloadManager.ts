@@ -1,4 +1,5 @@
-import { getErrorCode, ignoreError } from '../../lib/appError';
+import { getBackoffDelayMs } from '../../domain/backoff';
+import { getErrorCode, ignoreError, isConnectionError } from '../../lib/appError';
 import { findSubject, type ContentContext } from './contentContext';
 import { createDownloadState } from './downloadState';
 import { createPackInstaller } from './packInstaller';
@@ -10,6 +11,7 @@ export function createDownloadManager(context: ContentContext) {
   const installer = createPackInstaller(context);
   const { setStatus, clearStatus } = createDownloadState(context);
   const { enqueueTask, abortTasks, abortAllTasks } = createTaskQueues();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
 
   async function downloadSubject(subjectId: string, signal: AbortSignal): Promise<void> {
     const totalBytes = findSubject(state, subjectId)?.sizeBytes ?? 0;
@@ -32,8 +34,28 @@ export function createDownloadManager(context: ContentContext) {
     }
   }
 
-  async function startDownload(subjectId: string): Promise<void> {
-    await enqueueTask(subjectId, (signal) => downloadSubject(subjectId, signal)).catch(ignoreError);
+  /** A weak signal drops requests with no network event, so no sync would resume the download. */
+  function scheduleRetry(subjectId: string, failureCount: number, signal: AbortSignal): void {
+    function retryDownload(): void {
+      // A sync or the user may have resumed it during the delay.
+      const hasError = Boolean(state.getState().downloads[subjectId]?.errorCode);
+      if (hasError) void downloadWithRetries(subjectId, failureCount);
+    }
+
+    clearTimeout(retryTimers.get(subjectId));
+    const timer = setTimeout(retryDownload, getBackoffDelayMs(failureCount, Math.random()));
+    retryTimers.set(subjectId, timer);
+    signal.addEventListener('abort', () => clearTimeout(timer));
+  }
+
+  function downloadWithRetries(subjectId: string, failureCount: number): Promise<void> {
+    return enqueueTask(subjectId, async (signal) => {
+      try {
+        await downloadSubject(subjectId, signal);
+      } catch (error) {
+        if (isConnectionError(error)) scheduleRetry(subjectId, failureCount + 1, signal);
+      }
+    });
   }
 
   /** Aborts the subject's download, and runs `changePack` once it has stopped. */
@@ -49,13 +71,18 @@ export function createDownloadManager(context: ContentContext) {
   }
 
   async function syncSubject(subjectId: string, signal: AbortSignal): Promise<void> {
-    const pack = installer.getPack(subjectId);
-    if (pack === undefined) return;
     const subject = findSubject(state, subjectId);
+    if (!subject) {
+      await installer.removePack(subjectId);
+      return clearStatus(subjectId);
+    }
+    const pack = installer.getPack(subjectId);
+    // The download was removed while this task was queued, or reverted for lack of space.
+    if (pack === undefined) return;
     const isCurrent =
-      pack?.version === subject?.version && pack?.hasPremiumChunks === premiumAccess.getState();
-    if (subject && !isCurrent) return downloadSubject(subjectId, signal);
-    await (subject ? installer.updateSyncTime(subjectId) : installer.removePack(subjectId));
+      pack?.version === subject.version && pack.hasPremiumChunks === premiumAccess.getState();
+    if (!isCurrent) return downloadSubject(subjectId, signal);
+    await installer.updateSyncTime(subjectId);
     clearStatus(subjectId);
   }
 
@@ -84,7 +111,7 @@ export function createDownloadManager(context: ContentContext) {
   }
 
   return {
-    startDownload,
+    startDownload: (subjectId: string) => downloadWithRetries(subjectId, 0),
     cancelDownload: (subjectId: string) => interruptDownload(subjectId, installer.revertDownload),
     removeDownload: (subjectId: string) => interruptDownload(subjectId, installer.removePack),
     syncDownloads,

@@ -54,6 +54,16 @@ it('loads all of 5,000 questions after a restart offline', async () => {
   expect(loadedQuestions).toEqual(questions);
 });
 
+it('downloads 300 topics of one question each in 6 batches', async () => {
+  const questions = buildQuestions(300).map((question) => ({ ...question, topicId: question.id }));
+  const { server, content, listStoredHashes } = await createContentFixture(questions);
+
+  await content.startDownload('portugues');
+
+  expect(listStoredHashes()).toHaveLength(600);
+  expect(server.listRequests('GET /chunks')).toHaveLength(6);
+});
+
 it('installs a manifest larger than the per-value limit', async () => {
   const { server, content, reopenRepository, disconnectNetwork } = await createContentFixture();
   server.content.publishSubject({

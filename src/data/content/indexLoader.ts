@@ -1,7 +1,7 @@
 import type {
-  ChunkReference,
   IndexChunk,
   PackManifest,
+  QuestionChunkReference,
   QuestionReference,
 } from '@certame/contract';
 
@@ -23,7 +23,7 @@ export type QuestionLocation = {
   manifest: PackManifest;
   topicId: string;
   chunkNumber: number;
-  chunk: ChunkReference;
+  chunk: QuestionChunkReference;
 };
 
 export function createIndexLoader(
@@ -41,14 +41,14 @@ export function createIndexLoader(
     manifest: PackManifest,
     topicIds: string[] = [],
   ): Promise<QuestionIndex> {
-    const chunks = manifest.topics
+    const entries = manifest.topics
       .filter((topic) => topicIds.length === 0 || topicIds.includes(topic.id))
-      .flatMap((topic) => topic.indexChunks.map((chunk) => ({ ...chunk, topicId: topic.id })));
-    const indexChunks = await loadChunks(chunks);
-    return chunks.map(({ topicId }, index) => ({
-      ...getCell(indexChunks, index),
+      .flatMap((topic) => topic.indexChunks.map((chunk) => ({ chunk, topicId: topic.id })));
+    const indexChunks = await loadChunks(entries.map(({ chunk }) => chunk));
+    return entries.map(({ topicId }, index) => ({
       subjectId: manifest.subjectId,
       topicId,
+      columns: getCell(indexChunks, index),
     }));
   }
 
@@ -68,7 +68,7 @@ export function createIndexLoader(
     const segmentsByTopicId = groupItems(segments, (segment) => segment.topicId);
     const locations: QuestionLocation[] = [];
     for (const { id, topicId } of references) {
-      // The other topics are loaded only for a question that moved or was removed.
+      // The other topics are loaded only for a question that is not in its own.
       const row =
         findIndexRow(segmentsByTopicId.get(topicId) ?? [], id) ??
         findIndexRow(await loadSegments(manifest), id);
@@ -96,10 +96,14 @@ export function createIndexLoader(
   ): Promise<QuestionLocation[]> {
     try {
       const manifest = await manifestLoader.loadManifest(subjectId);
-      const locations = await locateInManifest(manifest, references);
-      if (locations.length === references.length) return locations;
+      const liveReferences = references.filter(
+        ({ id }) => !manifest.removedQuestionIds.includes(id),
+      );
+      if (liveReferences.length === 0) return [];
+      const locations = await locateInManifest(manifest, liveReferences);
+      if (locations.length === liveReferences.length) return locations;
       // A reference from a search or from another device can be newer than the stored manifest.
-      return await locateInManifest(await loadLatestManifest(manifest), references);
+      return await locateInManifest(await loadLatestManifest(manifest), liveReferences);
     } catch (error) {
       if (getErrorCode(error) === 'subject_not_found') return [];
       throw error;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { ChunkReference, PackManifest } from '@certame/contract';
+import type { PackManifest, QuestionChunkReference } from '@certame/contract';
 
 import { findQuestionChunk } from '../../domain/content/packChunks';
 import type { Tagged } from '../../lib/api/httpClient';
@@ -68,7 +68,7 @@ export function createManifestLoader({ state, records, client }: ContentContext)
   }
 
   /** Resolves to the chunk that has replaced the pinned one in the stored manifest, if any. */
-  async function findReplacementChunk(pin: PinnedQuestion): Promise<ChunkReference | null> {
+  async function findReplacementChunk(pin: PinnedQuestion): Promise<QuestionChunkReference | null> {
     const manifest = await readManifest(pin.subjectId);
     const chunk = manifest && findQuestionChunk(manifest, pin);
     return chunk && chunk.hash !== pin.hash ? chunk : null;
@@ -94,6 +94,7 @@ export function createManifestLoader({ state, records, client }: ContentContext)
       const subject = findSubject(state, subjectId);
       if (!subject || records.packs.state.getState()[subjectId]) {
         await cacheMutex.runExclusive(() => evictManifest(subjectId));
+        if (!subject) incrementRevision(state);
       } else if ((await readManifest(subjectId))?.version !== subject.version) {
         await fetchManifest(subjectId);
       }

@@ -38,8 +38,8 @@ export function createQuestionLoader(
     chunk: ChunkReference,
     questionId: string,
   ): Promise<Question | null> {
-    const questions = await questionChunks.loadChunk(chunk);
-    return questions.find((question) => question.id === questionId) ?? null;
+    const { findQuestion } = await questionChunks.loadChunk(chunk);
+    return findQuestion(questionId);
   }
 
   /** Resolves to a newer version of the pinned question when one is stored. It never fetches. */

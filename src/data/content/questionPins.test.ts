@@ -30,6 +30,16 @@ it('serves the figure of a pinned question offline', async () => {
   expect(await content.loadFigure(figureHash)).toEqual(buildFigure('chart'));
 });
 
+it('fetches no figure of another question chunk of the topic', async () => {
+  const { server, content, listRequestedHashes } = await createContentFixture();
+  const figureHash = server.content.publishFigure(buildFigure('chart'));
+  server.content.updateQuestion('crase-60', { figureHashes: [figureHash] });
+
+  await content.pinQuestions('session', [buildReference('crase-1')]);
+
+  expect(listRequestedHashes()).not.toContain(figureHash);
+});
+
 it('keeps a pinned question through cache eviction', async () => {
   const { server, content, reopenRepository, disconnectNetwork } = await createContentFixture();
   await content.pinQuestions('session', [buildReference('crase-1')]);
@@ -119,6 +129,18 @@ it('fetches the correction of a pinned question at a content sync', async () => 
   disconnectNetwork();
 
   expect(await content.loadQuestion(buildReference('crase-1'))).toMatchObject({ answerKey: 'C' });
+});
+
+it('fetches a figure that a correction adds to a pinned question', async () => {
+  const { server, content, disconnectNetwork } = await createContentFixture();
+  await content.pinQuestions('session', [buildReference('crase-1')]);
+  const figureHash = server.content.publishFigure(buildFigure('chart'));
+
+  server.content.updateQuestion('crase-1', { figureHashes: [figureHash] });
+  await content.syncContent();
+  disconnectNetwork();
+
+  expect(await content.loadFigure(figureHash)).toEqual(buildFigure('chart'));
 });
 
 it('pins the questions of a downloaded subject offline with one write', async () => {

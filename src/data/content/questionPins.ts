@@ -1,11 +1,11 @@
-import type { ChunkReference, QuestionReference } from '@certame/contract';
+import type { QuestionChunkReference, QuestionReference } from '@certame/contract';
 
 import { splitIntoBatches } from '../../domain/content/chunkBatches';
 import { groupItems } from '../../domain/content/collections';
 import {
   deduplicateChunks,
   excludeHashes,
-  findTopic,
+  includeFigureChunks,
   listHashes,
 } from '../../domain/content/packChunks';
 import type { ChunkCache } from './chunkCache';
@@ -15,13 +15,8 @@ import type { IndexLoader, QuestionLocation } from './indexLoader';
 import type { ManifestLoader } from './manifestLoader';
 import { createTaskQueues } from './taskQueues';
 
-/** The manifest lists figures by topic; only inflating would reveal those of one question. */
-function listFigureChunks(locations: QuestionLocation[]): ChunkReference[] {
-  const topics = new Set(locations.map(({ manifest, topicId }) => findTopic(manifest, topicId)));
-  return deduplicateChunks([...topics].flatMap((topic) => topic?.figureChunks ?? []));
-}
-
 function buildPinSet(ownerId: string, locations: QuestionLocation[]): PinSet {
+  const figureChunks = locations.flatMap(({ chunk }) => chunk.figureChunks ?? []);
   return {
     ownerId,
     questions: locations.map(({ questionId, manifest, topicId, chunkNumber, chunk }) => ({
@@ -31,7 +26,7 @@ function buildPinSet(ownerId: string, locations: QuestionLocation[]): PinSet {
       chunkNumber,
       hash: chunk.hash,
     })),
-    figureHashes: listHashes(listFigureChunks(locations)),
+    figureHashes: listHashes(deduplicateChunks(figureChunks)),
   };
 }
 
@@ -44,19 +39,20 @@ export function createQuestionPins(
 ) {
   const ownerQueues = createTaskQueues();
 
-  /** Lists the chunks that `locations` need, except those that an installed pack guarantees. */
-  async function listUninstalledChunks(locations: QuestionLocation[]): Promise<ChunkReference[]> {
+  /** Lists the question chunks of `locations`, except those that an installed pack guarantees. */
+  async function listUninstalledChunks(
+    locations: QuestionLocation[],
+  ): Promise<QuestionChunkReference[]> {
     const uninstalledLocations: QuestionLocation[] = [];
     for (const [manifest, group] of groupItems(locations, (location) => location.manifest)) {
       const installedManifest = await readInstalledManifest(records, manifest.subjectId);
       if (installedManifest?.body.version !== manifest.version) uninstalledLocations.push(...group);
     }
-    const questionChunks = deduplicateChunks(uninstalledLocations.map(({ chunk }) => chunk));
-    return [...questionChunks, ...listFigureChunks(uninstalledLocations)];
+    return uninstalledLocations.map(({ chunk }) => chunk);
   }
 
-  async function storeMissingChunks(chunks: ChunkReference[]): Promise<void> {
-    for (const batch of splitIntoBatches(chunks)) {
+  async function storeMissingChunks(questionChunks: QuestionChunkReference[]): Promise<void> {
+    for (const batch of splitIntoBatches(deduplicateChunks(includeFigureChunks(questionChunks)))) {
       const storedChunks = await chunkCache.readChunks(listHashes(batch));
       const missingHashes = listHashes(excludeHashes(batch, listHashes(storedChunks)));
       if (missingHashes.length > 0) await chunkCache.prefetchChunks(missingHashes);
@@ -88,7 +84,7 @@ export function createQuestionPins(
   async function fetchCorrections(): Promise<void> {
     const pins = records.pinSets.state.getState().flatMap((pinSet) => pinSet.questions);
     const chunks = await Promise.all(pins.map(manifestLoader.findReplacementChunk));
-    await storeMissingChunks(deduplicateChunks(chunks.filter((chunk) => chunk !== null)));
+    await storeMissingChunks(chunks.filter((chunk) => chunk !== null));
   }
 
   return {

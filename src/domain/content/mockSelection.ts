@@ -2,15 +2,13 @@ import type { MockExamQuestion } from '@certame/contract';
 
 import { groupItems, shuffleItems, type RandomSource } from './collections';
 import {
-  countRows,
-  createFilterPredicate,
-  isActiveRow,
+  filterActiveRows,
+  listMatchingRows,
   type AnsweredPredicate,
   type QuestionFilter,
-  type RowPredicate,
 } from './questionFilter';
 import {
-  getCell,
+  getColumnValue,
   getQuestionReference,
   type IndexSegment,
   type QuestionIndex,
@@ -27,12 +25,11 @@ type MockRequest = {
   getRandom: RandomSource;
 };
 
-/** Iterators are lazy, so drawing 120 questions does not scan every row of every subject. */
+/** Iterators are lazy, so drawing 120 questions does not scan every segment of every subject. */
 type QuestionIterator = Generator<MockExamQuestion, void>;
 
-function createEligibilityPredicate(filter: MockFilter): RowPredicate {
-  const isMatch = createFilterPredicate(filter);
-  return (segment, rowIndex) => isMatch(segment, rowIndex) && isActiveRow(segment, rowIndex);
+function listEligibleRows(segment: IndexSegment, filter: MockFilter): number[] {
+  return filterActiveRows(listMatchingRows(segment, filter), segment);
 }
 
 /** Yields one question from each iterator in turn, until all are exhausted. */
@@ -46,40 +43,34 @@ function* interleaveIterators(iterators: QuestionIterator[]): QuestionIterator {
   }
 }
 
-/** Yields every match once, starting at a random row. */
+/** Yields each eligible question whose id satisfies `isMatch` once, starting at a random row. */
 function* iterateSegment(
   segment: IndexSegment,
-  isMatch: RowPredicate,
-  getRandom: RandomSource,
+  { filter, getRandom }: MockRequest,
+  isMatch: (questionId: string) => boolean,
 ): QuestionIterator {
-  const rowCount = segment.ids.length;
-  const startIndex = Math.floor(getRandom() * rowCount);
-  for (let offset = 0; offset < rowCount; offset++) {
-    const rowIndex = (startIndex + offset) % rowCount;
-    if (!isMatch(segment, rowIndex)) continue;
-    const boardId = getCell(segment.boardIds, rowIndex);
-    yield { ...getQuestionReference(segment, rowIndex), boardId };
+  const rowIndexes = listEligibleRows(segment, filter);
+  const startIndex = Math.floor(getRandom() * rowIndexes.length);
+  for (const rowIndex of rowIndexes.slice(startIndex).concat(rowIndexes.slice(0, startIndex))) {
+    const reference = getQuestionReference(segment, rowIndex);
+    if (!isMatch(reference.id)) continue;
+    yield { ...reference, boardId: getColumnValue(segment.columns.boardIds, rowIndex) };
   }
 }
 
 function* iterateSubject(segments: IndexSegment[], request: MockRequest): QuestionIterator {
-  const { filter, isAnswered, getRandom } = request;
-  const isEligible = createEligibilityPredicate(filter);
-  for (const isAnsweredPass of [false, true]) {
-    const isMatch: RowPredicate = (segment, rowIndex) =>
-      isEligible(segment, rowIndex) &&
-      isAnswered(getCell(segment.ids, rowIndex)) === isAnsweredPass;
+  const { isAnswered, getRandom } = request;
+  const isUnanswered = (questionId: string) => !isAnswered(questionId);
+  for (const isMatch of [isUnanswered, isAnswered]) {
     yield* interleaveIterators(
-      shuffleItems(segments, getRandom).map((segment) =>
-        iterateSegment(segment, isMatch, getRandom),
-      ),
+      shuffleItems(segments, getRandom).map((segment) => iterateSegment(segment, request, isMatch)),
     );
   }
 }
 
 /** Counts the questions that `selectMockQuestions` can draw: annulled ones are excluded. */
 export function countMockQuestions(index: QuestionIndex, filter: MockFilter): number {
-  return countRows(index, createEligibilityPredicate(filter));
+  return index.reduce((total, segment) => total + listEligibleRows(segment, filter).length, 0);
 }
 
 /**

@@ -1,4 +1,9 @@
-import type { ChunkReference, PackManifest, PackTopic } from '@certame/contract';
+import type {
+  ChunkReference,
+  PackManifest,
+  PackTopic,
+  QuestionChunkReference,
+} from '@certame/contract';
 
 export function findTopic(manifest: PackManifest, topicId: string): PackTopic | undefined {
   return manifest.topics.find((topic) => topic.id === topicId);
@@ -16,13 +21,18 @@ export function deduplicateChunks(chunks: ChunkReference[]): ChunkReference[] {
   return [...new Map(chunks.map((chunk) => [chunk.hash, chunk])).values()];
 }
 
-/** Lists each chunk that the user is entitled to once, although topics can share a figure. */
+/** Figures come first, so that a download in this order stores no question without them. */
+export function includeFigureChunks(questionChunks: QuestionChunkReference[]): ChunkReference[] {
+  return [...questionChunks.flatMap((chunk) => chunk.figureChunks ?? []), ...questionChunks];
+}
+
+/** Lists each chunk that the user is entitled to once, although questions can share a figure. */
 export function listPackChunks(manifest: PackManifest, isPremium: boolean): ChunkReference[] {
   const chunks = manifest.topics.flatMap((topic) => {
     const guideChunks = (topic.guide?.sections ?? [])
       .filter((section) => isPremium || !section.isPremium)
       .flatMap((section) => [section.chunk, ...section.figureChunks]);
-    return [...topic.indexChunks, ...topic.questionChunks, ...topic.figureChunks, ...guideChunks];
+    return [...topic.indexChunks, ...includeFigureChunks(topic.questionChunks), ...guideChunks];
   });
   return deduplicateChunks(chunks);
 }
@@ -35,6 +45,6 @@ export function excludeHashes(chunks: ChunkReference[], hashes: string[]): Chunk
 export function findQuestionChunk(
   manifest: PackManifest,
   { topicId, chunkNumber }: { topicId: string; chunkNumber: number },
-): ChunkReference | undefined {
+): QuestionChunkReference | undefined {
   return findTopic(manifest, topicId)?.questionChunks.find((chunk) => chunk.number === chunkNumber);
 }

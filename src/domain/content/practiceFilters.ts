@@ -3,7 +3,7 @@ import type { EducationLevel, Topic } from '@certame/contract';
 import type { QuestionProgress } from '../progress/questionProgress';
 import { shuffleItems, type RandomSource } from './collections';
 import {
-  countQuestions,
+  listMatchingRows,
   type AnsweredPredicate,
   type FilterOptions,
   type QuestionFilter,
@@ -56,7 +56,10 @@ export function preselectLevel(
 ): QuestionFilter {
   if (filter.level !== undefined) return filter;
   const levelFilter = { ...filter, level: profileLevel };
-  return countQuestions(index, levelFilter, isAnswered) > 0 ? levelFilter : filter;
+  const hasMatch = index.some(
+    (segment) => listMatchingRows(segment, levelFilter, isAnswered).length > 0,
+  );
+  return hasMatch ? levelFilter : filter;
 }
 
 /** Draws topics, favoring large ones, until they hold `questionCount` questions. */

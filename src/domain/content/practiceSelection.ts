@@ -1,14 +1,13 @@
 import type { QuestionReference } from '@certame/contract';
 
 import { groupItems, shuffleItems, type RandomSource } from './collections';
+import { listMatchingRows, type AnsweredPredicate, type QuestionFilter } from './questionFilter';
 import {
-  createFilterPredicate,
-  createUnansweredPredicate,
-  type AnsweredPredicate,
-  type QuestionFilter,
-  type RowPredicate,
-} from './questionFilter';
-import { getQuestionReference, type IndexSegment, type QuestionIndex } from './questionIndex';
+  getColumnValue,
+  getQuestionReference,
+  type IndexSegment,
+  type QuestionIndex,
+} from './questionIndex';
 
 type PracticeRequest = {
   index: QuestionIndex;
@@ -18,9 +17,9 @@ type PracticeRequest = {
   getRandom: RandomSource;
 };
 
-function groupRowsByChunk(segment: IndexSegment, isMatch: RowPredicate): number[][] {
-  const rowIndexes = [...segment.ids.keys()].filter((rowIndex) => isMatch(segment, rowIndex));
-  return [...groupItems(rowIndexes, (rowIndex) => segment.chunkNumbers[rowIndex]).values()];
+function groupRowsByChunk({ columns }: IndexSegment, rowIndexes: number[]): number[][] {
+  const getChunkNumber = (rowIndex: number) => getColumnValue(columns.chunkNumbers, rowIndex);
+  return [...groupItems(rowIndexes, getChunkNumber).values()];
 }
 
 function takeRandomSlice(rowIndexes: number[], maxLength: number, getRandom: RandomSource) {
@@ -36,12 +35,12 @@ function takeRandomSlice(rowIndexes: number[], maxLength: number, getRandom: Ran
 function drawQuestions(
   { index, getRandom }: PracticeRequest,
   questionCount: number,
-  isMatch: RowPredicate,
+  listRows: (segment: IndexSegment) => number[],
 ): QuestionReference[] {
   const references: QuestionReference[] = [];
   for (const segment of shuffleItems(index, getRandom)) {
     if (references.length === questionCount) break;
-    const rowGroups = groupRowsByChunk(segment, isMatch);
+    const rowGroups = groupRowsByChunk(segment, listRows(segment));
     for (const rowGroup of shuffleItems(rowGroups, getRandom, (group) => group.length)) {
       const rowIndexes = takeRandomSlice(rowGroup, questionCount - references.length, getRandom);
       references.push(...rowIndexes.map((rowIndex) => getQuestionReference(segment, rowIndex)));
@@ -52,17 +51,20 @@ function drawQuestions(
 
 /** Selects up to `questionCount` matches: unanswered ones, then answered and annulled ones. */
 export function selectPracticeQuestions(request: PracticeRequest): QuestionReference[] {
-  const isMatch = createFilterPredicate(request.filter, request.isAnswered);
-  const isUnanswered = createUnansweredPredicate(request.isAnswered);
-  const unansweredQuestions = drawQuestions(
-    request,
-    request.questionCount,
-    (segment, rowIndex) => isMatch(segment, rowIndex) && isUnanswered(segment, rowIndex),
-  );
-  const otherQuestions = drawQuestions(
-    request,
-    request.questionCount - unansweredQuestions.length,
-    (segment, rowIndex) => isMatch(segment, rowIndex) && !isUnanswered(segment, rowIndex),
-  );
-  return [...unansweredQuestions, ...otherQuestions];
+  const { filter, questionCount, isAnswered } = request;
+
+  function listUnansweredRows(segment: IndexSegment): number[] {
+    return listMatchingRows(segment, { ...filter, isUnansweredOnly: true }, isAnswered);
+  }
+
+  function listOtherRows(segment: IndexSegment): number[] {
+    const unansweredRows = new Set(listUnansweredRows(segment));
+    return listMatchingRows(segment, filter, isAnswered).filter(
+      (rowIndex) => !unansweredRows.has(rowIndex),
+    );
+  }
+
+  const unansweredQuestions = drawQuestions(request, questionCount, listUnansweredRows);
+  const remainingCount = questionCount - unansweredQuestions.length;
+  return [...unansweredQuestions, ...drawQuestions(request, remainingCount, listOtherRows)];
 }

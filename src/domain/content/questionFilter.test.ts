@@ -19,7 +19,7 @@ describe('countQuestions', () => {
     ['an unknown board', { boardIds: ['unknown'] }, 0],
     ['an inclusive minimum year', { minYear: 2022 }, 2],
     ['an inclusive maximum year', { maxYear: 2020 }, 1],
-    ['the level with index 0', { level: 'elementary' }, 1],
+    ['a level', { level: 'elementary' }, 1],
     ['several criteria', { topicIds: ['crase'], boardIds: ['aurora'] }, 1],
   ])('filters by %s', (_name, filter, expectedCount) => {
     expect(countQuestions(index, filter, () => false)).toBe(expectedCount);

@@ -1,6 +1,17 @@
-import { EDUCATION_LEVELS, QUESTION_STATUSES, type EducationLevel } from '@certame/contract';
+import {
+  EDUCATION_LEVELS,
+  MAX_ROWS_PER_INDEX_CHUNK,
+  type EducationLevel,
+  type IndexColumn,
+} from '@certame/contract';
 
-import type { IndexSegment, QuestionIndex } from './questionIndex';
+import {
+  filterRows,
+  getCell,
+  listQuestionIds,
+  type IndexSegment,
+  type QuestionIndex,
+} from './questionIndex';
 
 /** An absent, null or empty criterion matches every question. The year range is inclusive. */
 export type QuestionFilter = {
@@ -15,48 +26,37 @@ export type QuestionFilter = {
 
 export type FilterOptions = { boardIds: string[]; years: number[]; levels: EducationLevel[] };
 export type AnsweredPredicate = (questionId: string) => boolean;
-export type RowPredicate = (segment: IndexSegment, rowIndex: number) => boolean;
 
-const ACTIVE_STATUS_INDEX = QUESTION_STATUSES.indexOf('active');
+const ALL_ROW_INDEXES = Array.from({ length: MAX_ROWS_PER_INDEX_CHUNK }, (_value, index) => index);
 
-export function isActiveRow(segment: IndexSegment, rowIndex: number): boolean {
-  return segment.statuses[rowIndex] === ACTIVE_STATUS_INDEX;
+export function filterActiveRows(rowIndexes: number[], segment: IndexSegment): number[] {
+  return filterRows(rowIndexes, segment.columns.statuses, (status) => status === 'active');
 }
 
-export function createUnansweredPredicate(isAnswered: AnsweredPredicate): RowPredicate {
-  return (segment, rowIndex) =>
-    isActiveRow(segment, rowIndex) && !isAnswered(segment.ids[rowIndex] ?? '');
-}
-
-export function createFilterPredicate(
+/** Lists the indexes of the rows that match `filter`, in ascending order. */
+export function listMatchingRows(
+  segment: IndexSegment,
   filter: QuestionFilter,
   isAnswered: AnsweredPredicate = () => false,
-): RowPredicate {
-  const minYear = filter.minYear ?? 0;
-  const maxYear = filter.maxYear ?? Infinity;
-  const topicIds = filter.topicIds?.length ? new Set(filter.topicIds) : null;
-  const boardIds = filter.boardIds?.length ? new Set(filter.boardIds) : null;
-  const levelIndex = filter.level ? EDUCATION_LEVELS.indexOf(filter.level) : null;
-  const isUnansweredRow = createUnansweredPredicate(isAnswered);
+): number[] {
+  const { topicIds = [], boardIds = [], minYear, maxYear, level } = filter;
+  const { topicId, columns } = segment;
+  if (topicIds.length > 0 && !topicIds.includes(topicId)) return [];
 
-  return (segment, rowIndex) => {
-    if (topicIds && !topicIds.has(segment.topicId)) return false;
-    if (levelIndex !== null && segment.levels[rowIndex] !== levelIndex) return false;
-    const year = segment.years[rowIndex] ?? 0;
-    if (year < minYear || year > maxYear) return false;
-    if (boardIds && !boardIds.has(segment.boardIds[rowIndex] ?? '')) return false;
-    return !filter.isUnansweredOnly || isUnansweredRow(segment, rowIndex);
-  };
-}
-
-export function countRows(index: QuestionIndex, isMatch: RowPredicate): number {
-  let rowCount = 0;
-  for (const segment of index) {
-    for (let rowIndex = 0; rowIndex < segment.ids.length; rowIndex++) {
-      if (isMatch(segment, rowIndex)) rowCount++;
-    }
+  let rowIndexes = ALL_ROW_INDEXES.slice(0, columns.statuses.codes.length);
+  if (boardIds.length > 0) {
+    rowIndexes = filterRows(rowIndexes, columns.boardIds, (id) => boardIds.includes(id));
   }
-  return rowCount;
+  if (level) rowIndexes = filterRows(rowIndexes, columns.levels, (value) => value === level);
+  if (minYear || maxYear) {
+    const isInRange = (year: number) => year >= (minYear ?? 0) && year <= (maxYear ?? Infinity);
+    rowIndexes = filterRows(rowIndexes, columns.years, isInRange);
+  }
+  if (!filter.isUnansweredOnly) return rowIndexes;
+  const ids = listQuestionIds(segment);
+  return filterActiveRows(rowIndexes, segment).filter(
+    (rowIndex) => !isAnswered(getCell(ids, rowIndex)),
+  );
 }
 
 export function countQuestions(
@@ -64,19 +64,25 @@ export function countQuestions(
   filter: QuestionFilter,
   isAnswered: AnsweredPredicate,
 ): number {
-  return countRows(index, createFilterPredicate(filter, isAnswered));
+  return index.reduce(
+    (total, segment) => total + listMatchingRows(segment, filter, isAnswered).length,
+    0,
+  );
+}
+
+function listDistinctValues<Value>(columns: IndexColumn<Value>[]): Value[] {
+  const distinctValues = new Set<Value>();
+  for (const { values } of columns) values.forEach((value) => distinctValues.add(value));
+  return [...distinctValues];
 }
 
 /** Lists the values that occur in `index`, with years and levels in ascending order. */
 export function listFilterOptions(index: QuestionIndex): FilterOptions {
-  function listDistinctValues<Value>(getColumn: (segment: IndexSegment) => Value[]): Value[] {
-    return [...new Set(index.flatMap((segment) => [...new Set(getColumn(segment))]))];
-  }
-
-  const levelIndexes = listDistinctValues((segment) => segment.levels);
+  const years = listDistinctValues(index.map(({ columns }) => columns.years));
+  const levels = listDistinctValues(index.map(({ columns }) => columns.levels));
   return {
-    boardIds: listDistinctValues((segment) => segment.boardIds),
-    years: listDistinctValues((segment) => segment.years).sort((left, right) => left - right),
-    levels: EDUCATION_LEVELS.filter((_level, levelIndex) => levelIndexes.includes(levelIndex)),
+    boardIds: listDistinctValues(index.map(({ columns }) => columns.boardIds)),
+    years: years.sort((left, right) => left - right),
+    levels: EDUCATION_LEVELS.filter((level) => levels.includes(level)),
   };
 }

@@ -3,21 +3,21 @@ import { deflateRawSync } from 'node:zlib';
 
 import {
   CHUNK_HASH_LENGTH,
-  EDUCATION_LEVELS,
-  QUESTION_STATUSES,
-  QUESTION_TYPES,
+  FIRST_COLUMN_CODE,
   type Chunk,
   type ChunkReference,
   type FigureChunk,
   type GuideSectionChunk,
   type IndexChunk,
+  type IndexColumn,
   type Question,
+  type QuestionChunk,
 } from '@certame/contract';
 
 /** `size` is the length of `content` in UTF-8 bytes. */
 export type EncodedChunk = Chunk & ChunkReference;
 
-export type IndexRow = Pick<Question, 'id' | 'boardId' | 'year' | 'level' | 'type' | 'status'> & {
+export type IndexRow = Pick<Question, 'id' | 'boardId' | 'year' | 'level' | 'status'> & {
   chunkNumber: number;
 };
 
@@ -30,18 +30,31 @@ function buildChunk(content: string): EncodedChunk {
 }
 
 export function encodeQuestionChunk(questions: Question[]): EncodedChunk {
-  return buildChunk(deflateRawSync(JSON.stringify(questions)).toString('base64'));
+  const lines = questions.map((question) => Buffer.from(`${JSON.stringify(question)}\n`));
+  const endOffsets: number[] = [];
+  for (const line of lines) endOffsets.push((endOffsets.at(-1) ?? 0) + line.length);
+  const questionChunk: QuestionChunk = {
+    ids: questions.map((question) => question.id),
+    endOffsets,
+    deflatedLines: deflateRawSync(Buffer.concat(lines)).toString('base64'),
+  };
+  return buildChunk(JSON.stringify(questionChunk));
+}
+
+function encodeColumn<Value>(cells: Value[]): IndexColumn<Value> {
+  const values = [...new Set(cells)];
+  const codes = cells.map((cell) => FIRST_COLUMN_CODE + values.indexOf(cell));
+  return { values, codes: String.fromCharCode(...codes) };
 }
 
 export function encodeIndexChunk(rows: IndexRow[]): EncodedChunk {
   const indexChunk: IndexChunk = {
-    ids: rows.map((row) => row.id),
-    boardIds: rows.map((row) => row.boardId),
-    years: rows.map((row) => row.year),
-    levels: rows.map((row) => EDUCATION_LEVELS.indexOf(row.level)),
-    types: rows.map((row) => QUESTION_TYPES.indexOf(row.type)),
-    statuses: rows.map((row) => QUESTION_STATUSES.indexOf(row.status)),
-    chunkNumbers: rows.map((row) => row.chunkNumber),
+    ids: rows.map((row) => row.id).join(','),
+    boardIds: encodeColumn(rows.map((row) => row.boardId)),
+    years: encodeColumn(rows.map((row) => row.year)),
+    levels: encodeColumn(rows.map((row) => row.level)),
+    statuses: encodeColumn(rows.map((row) => row.status)),
+    chunkNumbers: encodeColumn(rows.map((row) => row.chunkNumber)),
   };
   return buildChunk(JSON.stringify(indexChunk));
 }

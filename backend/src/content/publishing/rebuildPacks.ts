@@ -3,16 +3,40 @@ import {
   type ChunkReference,
   type PackManifest,
   type PackTopic,
+  type QuestionChunkReference,
   type Topic,
 } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
+import type { TopicChunkRecord } from '../../database/tables/contentTables';
 import { groupItems, sumValues } from '../collections';
 import { InvalidContentError } from '../contentErrors';
 import { buildDocument } from '../documents';
 import { readFigureReferences, replaceChunkReferences } from './chunkStore';
 import type { Publication, UpdatedSubject } from './publication';
 import { rebuildGuides } from './rebuildGuides';
+
+function buildQuestionChunkReference(
+  { hash, size, number, figure_hashes: figureHashes }: TopicChunkRecord,
+  topicFigures: ChunkReference[],
+): QuestionChunkReference {
+  if (figureHashes.length === 0) return { hash, size, number };
+  const figureChunks = topicFigures.filter((figure) => figureHashes.includes(figure.hash));
+  return { hash, size, number, figureChunks };
+}
+
+async function readRemovedQuestionIds(database: Database, subjectId: string): Promise<string[]> {
+  const questions = await database
+    .selectFrom('topics')
+    .innerJoin('questions', 'questions.topic_id', 'topics.id')
+    .select('questions.id')
+    .where('topics.subject_id', '=', subjectId)
+    // Equivalent to status = 'removed', and covered by the index questions_by_chunk.
+    .where('chunk_number', 'is', null)
+    .orderBy('questions.number')
+    .execute();
+  return questions.map((question) => question.id);
+}
 
 /** A topic with neither questions nor a guide is omitted. */
 async function buildPackTopics(database: Database, subjectId: string): Promise<PackTopic[]> {
@@ -35,13 +59,13 @@ async function buildPackTopics(database: Database, subjectId: string): Promise<P
     const indexChunks = chunks.filter((chunk) => chunk.kind === 'index');
     const questionChunks = chunks.filter((chunk) => chunk.kind === 'question');
     const figureHashes = questionChunks.flatMap((chunk) => chunk.figure_hashes);
+    const figures = await readFigureReferences(database, figureHashes);
     packTopics.push({
       ...topic,
       questionCount: sumValues(questionChunks.map((chunk) => chunk.question_count)),
       hasGuide: guidesByTopicId.has(topic.id),
       indexChunks: indexChunks.map(({ hash, size }) => ({ hash, size })),
-      questionChunks: questionChunks.map(({ hash, size, number }) => ({ hash, size, number })),
-      figureChunks: await readFigureReferences(database, figureHashes),
+      questionChunks: questionChunks.map((chunk) => buildQuestionChunkReference(chunk, figures)),
       guide: guidesByTopicId.get(topic.id) ?? null,
     });
   }
@@ -57,9 +81,11 @@ function listSectionChunks(topics: PackTopic[], filter: { isPremium: boolean }):
 
 /** Lists each chunk once. A chunk that both free and premium content use is free. */
 function listPackChunks(topics: PackTopic[]): (ChunkReference & { isPremium: boolean })[] {
+  const questionChunks = topics.flatMap((topic) => topic.questionChunks);
   const freeChunks = [
-    ...topics.flatMap((topic) => [...topic.indexChunks, ...topic.questionChunks]),
-    ...topics.flatMap((topic) => topic.figureChunks),
+    ...topics.flatMap((topic) => topic.indexChunks),
+    ...questionChunks,
+    ...questionChunks.flatMap((chunk) => chunk.figureChunks ?? []),
     ...listSectionChunks(topics, { isPremium: false }),
   ];
   const freeHashes = new Set(freeChunks.map((chunk) => chunk.hash));
@@ -111,7 +137,8 @@ export async function rebuildStalePacks(publication: Publication): Promise<Updat
     const topics = await buildPackTopics(database, subjectId);
     assertQuestionLimit(subject.name, topics);
 
-    const manifest = { subjectId, version: subject.version ?? 0, topics };
+    const removedQuestionIds = await readRemovedQuestionIds(database, subjectId);
+    const manifest = { subjectId, version: subject.version ?? 0, topics, removedQuestionIds };
     if (buildDocument(manifest).etag === subject.etag) continue;
     const version = manifest.version + 1;
     await savePack(publication, { ...manifest, version });

@@ -1,20 +1,13 @@
-import {
-  MAX_CHUNK_BYTES,
-  MAX_QUESTIONS_PER_CHUNK,
-  MAX_ROWS_PER_INDEX_CHUNK,
-  type Question,
-} from '@certame/contract';
+import { MAX_CHUNK_BYTES, type Question } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
 import type { TopicChunkRecord } from '../../database/tables/contentTables';
 import { encodeIndexChunk, encodeQuestionChunk, type EncodedChunk } from '../chunks/encodeChunks';
-import { splitIntoBatches, sumValues } from '../collections';
+import { groupItems, splitIntoBatches } from '../collections';
+import { CHUNKS_PER_INDEX, getIndexNumber } from './chunkAllocator';
 import { readChunkQuestions } from './chunkQuestions';
 import { storeChunks } from './chunkStore';
 import type { ProgressListener, Publication } from './publication';
-
-/** An index chunk covers a fixed range of question chunks, so a question keeps both. */
-const CHUNKS_PER_INDEX = MAX_ROWS_PER_INDEX_CHUNK / MAX_QUESTIONS_PER_CHUNK;
 
 type BuiltChunk = EncodedChunk & Omit<TopicChunkRecord, 'topic_id' | 'kind'>;
 type ChunkSelection = { topicId: string; kind: TopicChunkRecord['kind']; numbers: number[] };
@@ -88,7 +81,7 @@ async function rebuildQuestionChunks(
 async function rebuildIndexChunk(database: Database, topicId: string, number: number) {
   const rows = await database
     .selectFrom('questions')
-    .select(['id', 'board_id as boardId', 'year', 'level', 'type', 'status'])
+    .select(['id', 'board_id as boardId', 'year', 'level', 'status'])
     .select('chunk_number as chunkNumber')
     .where('topic_id', '=', topicId)
     .where('chunk_number', '>=', number * CHUNKS_PER_INDEX)
@@ -107,22 +100,36 @@ async function rebuildIndexChunk(database: Database, topicId: string, number: nu
   await replaceTopicChunks(database, { topicId, kind: 'index', numbers: [number] }, chunks);
 }
 
+/** Rebuilds the question chunks `numbers` and the index chunks that cover them. */
+async function rebuildChunks(publication: Publication, topicId: string, numbers: number[]) {
+  const changedNumbers = await rebuildQuestionChunks(publication, topicId, numbers);
+  for (const indexNumber of new Set(changedNumbers.map(getIndexNumber))) {
+    await rebuildIndexChunk(publication.database, topicId, indexNumber);
+  }
+  for (const number of numbers) publication.staleChunkNumbersByTopicId.get(topicId)?.delete(number);
+}
+
+/**
+ * Builds the chunks that an import has filled while PostgreSQL still has their rows in memory. At
+ * the end of a large import it would read them from disk, at nearly one page per row.
+ */
+export async function rebuildFilledChunks(publication: Publication): Promise<void> {
+  for (const { topicId, indexNumber } of publication.chunkAllocator.drainFilledIndexes()) {
+    const staleNumbers = [...(publication.staleChunkNumbersByTopicId.get(topicId) ?? [])];
+    const numbers = staleNumbers.filter((number) => getIndexNumber(number) === indexNumber);
+    if (numbers.length > 0) await rebuildChunks(publication, topicId, numbers);
+  }
+}
+
 export async function rebuildStaleChunks(
   publication: Publication,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const staleTopics = [...publication.staleChunkNumbersByTopicId];
-  const staleCount = sumValues(staleTopics.map(([, chunkNumbers]) => chunkNumbers.size));
-  let rebuiltCount = 0;
-  for (const [topicId, chunkNumbers] of staleTopics) {
-    const indexNumbers = new Set<number>();
-    for (const batch of splitIntoBatches([...chunkNumbers], CHUNKS_PER_INDEX)) {
-      const changedNumbers = await rebuildQuestionChunks(publication, topicId, batch);
-      for (const number of changedNumbers) indexNumbers.add(Math.floor(number / CHUNKS_PER_INDEX));
-      rebuiltCount += batch.length;
-      onProgress?.('Building chunks', rebuiltCount / staleCount);
-    }
-    for (const number of indexNumbers)
-      await rebuildIndexChunk(publication.database, topicId, number);
+  const batches = [...publication.staleChunkNumbersByTopicId].flatMap(([topicId, staleNumbers]) =>
+    [...groupItems(staleNumbers, getIndexNumber).values()].map((numbers) => ({ topicId, numbers })),
+  );
+  for (const [batchIndex, { topicId, numbers }] of batches.entries()) {
+    await rebuildChunks(publication, topicId, numbers);
+    onProgress?.('Building chunks', (batchIndex + 1) / batches.length);
   }
 }

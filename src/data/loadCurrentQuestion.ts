@@ -1,14 +1,14 @@
 import type { Question, QuestionReference } from '@certame/contract';
 
 import { applyQuestionUpdate } from '../domain/progress/questionUpdate';
-import type { UserData } from './userData';
+import type { StudyDependencies } from './repositoryDependencies';
 
 /**
  * Loads a question with its latest known key, status and location, which a sync can deliver before
  * the pack is updated. Resolves to null for a removed question.
  */
 export async function loadCurrentQuestion(
-  { content, progress }: UserData,
+  { content, progress }: Pick<StudyDependencies, 'content' | 'progress'>,
   reference: QuestionReference,
 ): Promise<Question | null> {
   const update = (await progress.loadQuestionUpdates([reference.id])).get(reference.id);

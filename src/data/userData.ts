@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Profile } from '@certame/contract';
 
 import { createApi } from '../lib/api/createApi';
@@ -51,7 +53,14 @@ export async function openUserSession(
 ): Promise<UserSession> {
   const { apiUrl, clock, crypto, billing, network } = services;
   const abortController = new AbortController();
-  const api = createApi({ baseUrl: apiUrl, token, signal: abortController.signal, onUnauthorized });
+  const apiReachability = createStore(() => true);
+  const api = createApi({
+    baseUrl: apiUrl,
+    token,
+    signal: abortController.signal,
+    onUnauthorized,
+    onRequestSettled: (isApiReachable) => apiReachability.setState(isApiReachable),
+  });
   const storage = createClosableStorage(services.storage);
   const scheduler = createUploadScheduler();
   const dependencies: RepositoryDependencies = {
@@ -66,7 +75,11 @@ export async function openUserSession(
 
   const content = await openContentRepository({ storage, api, crypto, clock });
   const repositories = await openUserRepositories(dependencies, content, billing, profile);
-  const sync = await startSyncEngine(dependencies, repositories, { network, scheduler });
+  const sync = await startSyncEngine(dependencies, repositories, {
+    network,
+    scheduler,
+    apiReachability,
+  });
 
   return {
     token,

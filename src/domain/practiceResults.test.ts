@@ -6,7 +6,7 @@ import { createPracticeSession, type PracticeSession } from './practiceSession';
 
 function buildSession(overrides: Partial<PracticeSession>): PracticeSession {
   const source = { kind: 'errorNotebook' } as const;
-  return { ...createPracticeSession('s1', source, buildQuestions(3), new Date(0)), ...overrides };
+  return { ...createPracticeSession('s1', source, buildQuestions(3)), ...overrides };
 }
 
 it('separates correct, wrong and unanswered questions', () => {

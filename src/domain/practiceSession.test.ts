@@ -8,7 +8,7 @@ import {
 } from './practiceSession';
 
 function buildSession(source: PracticeSource, questionCount = 1) {
-  return createPracticeSession('session1', source, buildQuestions(questionCount), new Date(0));
+  return createPracticeSession('session1', source, buildQuestions(questionCount));
 }
 
 describe('createPracticeSession', () => {

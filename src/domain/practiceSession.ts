@@ -3,6 +3,7 @@ import {
   type Answer,
   type AttemptContext,
   type QuestionReference,
+  type QuestionUpdate,
 } from '@certame/contract';
 
 /** A session is rewritten on every answer, so its size is bounded. */
@@ -27,14 +28,14 @@ export type PracticeSession = {
   /** By question id. A skipped question has no entry. */
   answers: Record<string, PracticeAnswer>;
   secondsByQuestionId: Record<string, number>;
-  startedAt: string;
+  /** False once every unanswered question is known to be annulled or removed. */
+  hasAnswerableQuestions: boolean;
 };
 
 export function createPracticeSession(
   sessionId: string,
   source: PracticeSource,
   questions: QuestionReference[],
-  now: Date,
 ): PracticeSession {
   const isReview = source.kind === 'errorNotebook' || source.kind === 'reviewQueue';
   return {
@@ -47,7 +48,7 @@ export function createPracticeSession(
     currentIndex: 0,
     answers: {},
     secondsByQuestionId: {},
-    startedAt: now.toISOString(),
+    hasAnswerableQuestions: true,
   };
 }
 
@@ -61,6 +62,21 @@ export function findResumableSession(sessions: PracticeSession[]): PracticeSessi
   return sessions.find(
     (session) =>
       getSessionSlot(session) === 'resumable' &&
+      session.hasAnswerableQuestions &&
       session.questions.some(({ id }) => !session.answers[id]),
   );
+}
+
+/** Grades the answers by the keys in `updates`, and drops the questions that they annul. */
+export function regradeSession(
+  session: PracticeSession,
+  updates: ReadonlyMap<string, QuestionUpdate>,
+): PracticeSession {
+  const answers = { ...session.answers };
+  for (const [questionId, { chosen }] of Object.entries(session.answers)) {
+    const answerKey = updates.get(questionId)?.answerKey;
+    if (answerKey) answers[questionId] = { chosen, correct: chosen === answerKey };
+  }
+  const questions = session.questions.filter(({ id }) => updates.get(id)?.status !== 'annulled');
+  return { ...session, answers, questions };
 }

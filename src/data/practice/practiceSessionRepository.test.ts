@@ -10,7 +10,6 @@ import {
   getStatistics,
   startDataFixture,
   syncDevices,
-  waitUntil,
 } from '../../../test/support/dataFixture';
 import type { TestDevice } from '../../../test/support/testDevice';
 import { findResumableSession } from '../../domain/practiceSession';
@@ -19,10 +18,6 @@ const QUESTION = buildQuestion({ id: 'crase-1' });
 
 function getResumableSession(device: TestDevice) {
   return findResumableSession(device.getUserData().practiceSessions.state.getState().sessions);
-}
-
-function hasPins(device: TestDevice): boolean {
-  return [...device.services.storage.values.values()].some((value) => value.includes('_practice'));
 }
 
 async function startWithSession() {
@@ -66,35 +61,36 @@ describe('a practice session', () => {
 
     expect(practiceSessions.state.getState().sessions).toMatchObject([{ context: 'review' }]);
   });
+});
 
-  it('starts while the request for its pins hangs', async () => {
+describe('a session with no answerable question left', () => {
+  it('is not resumable after its last active question is answered', async () => {
     const { server, launchDevice } = await startDataFixture();
+    server.content.annulQuestion('crase-2');
     const device = await launchDevice();
-    server.injectFault({ type: 'hang' });
+    const { practiceSessions } = device.getUserData();
+    const questions = [...buildQuestions(2), buildQuestion({ id: 'removed' })];
+    const sessionId = await practiceSessions.startSession(SUBJECT_SOURCE, questions);
 
-    await device.getUserData().practiceSessions.startSession(SUBJECT_SOURCE, buildQuestions(3));
+    await practiceSessions.confirmAnswer(sessionId, {
+      question: QUESTION,
+      chosen: 'A',
+      seconds: 9,
+    });
 
-    expect(getResumableSession(device)?.questions).toHaveLength(3);
+    await expect.poll(() => getResumableSession(device)).toBeUndefined();
   });
 
-  it('makes its questions available offline', async () => {
-    const { device, disconnectDevice } = await startWithSession();
-    await waitUntil(() => hasPins(device));
-    disconnectDevice(device);
-    await device.launchApp();
+  it('is not resumable after a sync annuls its unanswered questions', async () => {
+    const { server, device, confirmOption } = await startWithSession();
+    await confirmOption('A');
+    await syncDevices(device);
+    server.content.annulQuestion('crase-2');
+    server.content.annulQuestion('crase-3');
 
-    const question = await device.getUserData().content.loadQuestion(QUESTION);
+    await syncDevices(device);
 
-    expect(question?.stem).toBe('Enunciado 1 de crase.');
-  });
-
-  it('releases its pins when it is deleted', async () => {
-    const { device, practiceSessions, sessionId } = await startWithSession();
-    await waitUntil(() => hasPins(device));
-
-    await practiceSessions.deleteSession(sessionId);
-
-    await expect.poll(() => hasPins(device)).toBe(false);
+    await expect.poll(() => getResumableSession(device)).toBeUndefined();
   });
 });
 

@@ -5,15 +5,18 @@ import type { QuestionReference } from '@certame/contract';
 import { clampAttemptSeconds } from '../../domain/progress/answer';
 import {
   createPracticeSession,
+  findResumableSession,
   getSessionSlot,
   type PracticeSession,
   type PracticeSource,
 } from '../../domain/practiceSession';
 import { ignoreError } from '../../lib/appError';
+import { loadCurrentQuestion } from '../loadCurrentQuestion';
 import type { StudyDependencies } from '../repositoryDependencies';
 import type { AnswerInput } from './createAttempt';
 import { createGuideSession, type GuideSession } from './guideSession';
 import { openPracticeSessionStore, type StoredSessions } from './practiceSessionStore';
+import { openSessionPins, type SessionPins } from './sessionPins';
 
 /** Sessions stay on this device; only their attempts are synced. */
 export type PracticeSessionRepository = {
@@ -29,18 +32,17 @@ export type PracticeSessionRepository = {
   createGuideSession: () => GuideSession;
 };
 
+type PracticeSessionSync = SessionPins & {
+  /** Updates `hasAnswerableQuestions` of the resumable session in the background. */
+  checkRemainingQuestions: () => void;
+};
+
 export async function openPracticeSessionRepository(
   dependencies: StudyDependencies,
-): Promise<PracticeSessionRepository & { releasePins: () => Promise<void> }> {
-  const { userId, content, crypto, clock, scheduleUpload } = dependencies;
+): Promise<PracticeSessionRepository & PracticeSessionSync> {
+  const { crypto, scheduleUpload } = dependencies;
   const { state, updateSessions, saveAnswer } = await openPracticeSessionStore(dependencies);
-  const pinOwnerId = `${userId}_practice`;
-  const releasePins = () => content.unpinQuestions(pinOwnerId);
-
-  /** Runs in the background. If it fails, the questions still load on demand. */
-  function updatePins(session: PracticeSession, operation: () => Promise<void>): void {
-    if (getSessionSlot(session) === 'resumable') operation().catch(ignoreError);
-  }
+  const sessionPins = await openSessionPins(dependencies, state);
 
   function updateSession(
     sessionId: string,
@@ -51,20 +53,35 @@ export async function openPracticeSessionRepository(
     );
   }
 
+  async function updateAnswerableFlag(): Promise<void> {
+    const session = findResumableSession(state.getState().sessions);
+    if (!session) return;
+    for (const reference of session.questions.filter(({ id }) => !session.answers[id])) {
+      const question = await loadCurrentQuestion(dependencies, reference);
+      if (question?.status === 'active') return;
+    }
+    await updateSession(session.id, (current) => ({ ...current, hasAnswerableQuestions: false }));
+  }
+
+  // A question that fails to load may be answerable, so the session stays resumable.
+  const checkRemainingQuestions = () => void updateAnswerableFlag().catch(ignoreError);
+
   return {
+    ...sessionPins,
     state,
+    checkRemainingQuestions,
     async startSession(source, questions) {
-      const session = createPracticeSession(crypto.createUuid(), source, questions, clock.getNow());
+      const session = createPracticeSession(crypto.createUuid(), source, questions);
       await updateSessions((sessions) => [
         ...sessions.filter((other) => getSessionSlot(other) !== getSessionSlot(session)),
         session,
       ]);
-      updatePins(session, () => content.pinQuestions(pinOwnerId, session.questions));
       return session.id;
     },
     async confirmAnswer(sessionId, input) {
       await saveAnswer(sessionId, input);
       scheduleUpload();
+      checkRemainingQuestions();
     },
     setCurrentIndex: (sessionId, currentIndex) =>
       updateSession(sessionId, (session) => ({ ...session, currentIndex })),
@@ -74,13 +91,8 @@ export async function openPracticeSessionRepository(
         const reading = { [questionId]: clampAttemptSeconds(seconds) };
         return { ...session, secondsByQuestionId: { ...session.secondsByQuestionId, ...reading } };
       }),
-    async deleteSession(sessionId) {
-      const session = state.getState().sessions.find(({ id }) => id === sessionId);
-      if (!session) return;
-      await updateSessions((sessions) => sessions.filter(({ id }) => id !== sessionId));
-      updatePins(session, releasePins);
-    },
+    deleteSession: (sessionId) =>
+      updateSessions((sessions) => sessions.filter(({ id }) => id !== sessionId)),
     createGuideSession: () => createGuideSession(dependencies),
-    releasePins,
   };
 }

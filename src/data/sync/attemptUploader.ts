@@ -1,16 +1,10 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import type { Attempt, AttemptUpload } from '@certame/contract';
 
 import { isRejectionError, type AppErrorCode } from '../../lib/appError';
 import type { ProgressRepository } from '../progress/progressRepository';
 import type { RepositoryDependencies } from '../repositoryDependencies';
-import { openStoredValue } from '../storage/storedValue';
-import type { UploadRejection } from './uploadQueue';
-
-type AttemptRejections = { rejections: UploadRejection[] };
-
-type AttemptUploader = { state: StoreApi<AttemptRejections>; uploadAttempts: () => Promise<void> };
+import type { Uploader } from './syncedRecords';
+import { openUploadQueue, type UploadRejection } from './uploadQueue';
 
 /** The server fills the omitted fields from the question. */
 function buildUpload({ subjectId, topicId, boardId, ...upload }: Attempt): AttemptUpload {
@@ -20,12 +14,9 @@ function buildUpload({ subjectId, topicId, boardId, ...upload }: Attempt): Attem
 export async function openAttemptUploader(
   { storage, api }: RepositoryDependencies,
   progress: ProgressRepository,
-): Promise<AttemptUploader> {
-  const { state, updateValue } = await openStoredValue<AttemptRejections>(
-    storage,
-    'attemptRejections',
-    { rejections: [] },
-  );
+): Promise<Uploader> {
+  // It holds only rejections: the attempt log tracks which attempts are unsent.
+  const queue = await openUploadQueue(storage.createScope('attempts'));
 
   /** Bisects a batch that is refused as a whole, until the invalid attempts are isolated. */
   async function sendBatch(uploads: AttemptUpload[]): Promise<UploadRejection[]> {
@@ -43,20 +34,14 @@ export async function openAttemptUploader(
     }
   }
 
-  function saveRejections(newRejections: UploadRejection[]): Promise<void> {
-    return updateValue((stored) => {
-      const storedIds = new Set(stored.rejections.map(({ id }) => id));
-      const additions = newRejections.filter(({ id }) => !storedIds.has(id));
-      return additions.length === 0 ? stored : { rejections: [...stored.rejections, ...additions] };
-    });
-  }
-
   return {
-    state,
-    async uploadAttempts() {
+    queueState: queue.state,
+    dismissRejections: queue.dismissRejections,
+    async uploadRecords() {
       let attempts = await progress.listUnsentAttempts();
       while (attempts.length > 0) {
-        await saveRejections(await sendBatch(attempts.map(buildUpload)));
+        const rejections = await sendBatch(attempts.map(buildUpload));
+        for (const rejection of rejections) await queue.markRejected(rejection);
         await progress.markAttemptsUploaded(attempts.map(({ id }) => id));
         attempts = await progress.listUnsentAttempts();
       }

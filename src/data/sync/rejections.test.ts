@@ -42,6 +42,15 @@ describe.each([
     });
   });
 
+  it('stays dismissed after a restart', async () => {
+    const { device } = await syncWithInvalidAttempt();
+    await device.getUserData().sync.dismissRejections();
+
+    await device.launchApp();
+
+    expect(getSyncState(device).rejections).toEqual([]);
+  });
+
   it('stays on the device', async () => {
     const { device } = await syncWithInvalidAttempt();
 
@@ -72,6 +81,16 @@ describe('a refused note', () => {
       unsentItemCount: 0,
       rejections: [{ resource: 'note', id: 'unknown', code: 'question_not_found' }],
     });
+  });
+
+  it('is reported again when an edit is refused after a dismissal', async () => {
+    const { device } = await syncWithInvalidNote();
+    await device.getUserData().sync.dismissRejections();
+    await device.getUserData().notes.saveNote(buildQuestion({ id: 'unknown' }), 'Editada');
+
+    await syncDevices(device);
+
+    expect(getSyncState(device).rejections).toMatchObject([{ id: 'unknown' }]);
   });
 
   it('stays on the device', async () => {

@@ -163,3 +163,34 @@ describe('the sync state', () => {
     expect(getSyncState(device)).toMatchObject({ status, errorCode, unsentItemCount: 4 });
   });
 });
+
+describe('the status during a retry after a connection failure', () => {
+  async function startAfterConnectionFailure() {
+    const { server, launchDevice } = await startDataFixture();
+    const device = await launchDevice();
+    const fault = server.injectFault({ type: 'unreachable' });
+    await syncDevices(device);
+    fault.removeFault();
+    return { server, device };
+  }
+
+  it('is offline while every request hangs', async () => {
+    const { server, device } = await startAfterConnectionFailure();
+    const fault = server.injectFault({ type: 'hang' });
+
+    void syncDevices(device);
+    await fault.waitForRequest();
+
+    expect(getSyncState(device).status).toBe('offline');
+  });
+
+  it('is syncing once the API responds to any request', async () => {
+    const { server, device } = await startAfterConnectionFailure();
+    server.injectFault({ type: 'hang', route: 'GET /subjects' });
+
+    void syncDevices(device);
+    await device.getUserData().content.searchQuestions({ q: 'enunciado' });
+
+    expect(getSyncState(device).status).toBe('syncing');
+  });
+});

@@ -17,10 +17,22 @@ export type SyncEngine = {
   syncNow: () => Promise<void>;
   /** Call it on entering the background, where Android suspends timers. Never rejects. */
   uploadNow: () => Promise<void>;
+  /** Removes the rejections from `state`. Their items stay on the device. */
+  dismissRejections: () => Promise<void>;
 };
 
-function listUploaders(repositories: UserRepositories): (Uploader & { resource: SyncResource })[] {
+type SyncEventSources = {
+  network: NetworkMonitor;
+  scheduler: UploadScheduler;
+  apiReachability: StoreApi<boolean>;
+};
+
+function listUploaders(
+  attemptUploader: Uploader,
+  repositories: UserRepositories,
+): (Uploader & { resource: SyncResource })[] {
   return [
+    { resource: 'attempt', ...attemptUploader },
     { resource: 'note', ...repositories.notes.uploader },
     { resource: 'report', ...repositories.reports.uploader },
     { resource: 'mockExam', ...repositories.mockExams.uploader },
@@ -32,24 +44,20 @@ function listUploaders(repositories: UserRepositories): (Uploader & { resource: 
 export async function startSyncEngine(
   dependencies: RepositoryDependencies,
   repositories: UserRepositories,
-  { network, scheduler }: { network: NetworkMonitor; scheduler: UploadScheduler },
+  { network, scheduler, apiReachability }: SyncEventSources,
 ): Promise<SyncEngine & { stopSync: () => void }> {
-  const { progress, profile, entitlement, content, mockExams } = repositories;
+  const { progress, profile, entitlement, content, mockExams, practiceSessions } = repositories;
   const [attemptUploader, changePuller] = await Promise.all([
     openAttemptUploader(dependencies, progress),
     openChangePuller(dependencies, repositories),
   ]);
-  const uploaders = listUploaders(repositories);
-  const uploadTasks = [
-    attemptUploader.uploadAttempts,
-    ...uploaders.map((uploader) => uploader.uploadRecords),
-  ];
+  const uploaders = listUploaders(attemptUploader, repositories);
   const { runTask, ...runner } = createTaskRunner();
   const connection = createStore<{ isConnected: boolean | null }>(() => ({ isConnected: null }));
 
   async function uploadNow(): Promise<void> {
     await runTask(mockExams.submitExpiredExams);
-    await Promise.all(uploadTasks.map(runTask));
+    await Promise.all(uploaders.map(({ uploadRecords }) => runTask(uploadRecords)));
   }
 
   async function syncRecords(): Promise<void> {
@@ -65,24 +73,26 @@ export async function startSyncEngine(
       runTask(profile.pullProfile),
       runTask(entitlement.recheckEntitlement),
       runTask(content.syncContent),
+      runTask(practiceSessions.updatePins),
     ]);
+    practiceSessions.checkRemainingQuestions();
   }
 
   const readState = () =>
     buildSyncState({
       isConnected: connection.getState().isConnected !== false,
+      isApiReachable: apiReachability.getState(),
       runner: runner.state.getState(),
       unsentAnswerCount: progress.state.getState().unsentAttemptCount,
-      attemptRejections: attemptUploader.state.getState().rejections,
       queues: uploaders.map(({ resource, queueState }) => ({ resource, ...queueState.getState() })),
       lastSyncedAt: changePuller.state.getState().lastSyncedAt,
     });
   const state = createStore(readState);
   const stateSources = [
     connection,
+    apiReachability,
     runner.state,
     progress.state,
-    attemptUploader.state,
     changePuller.state,
     ...uploaders.map((uploader) => uploader.queueState),
   ];
@@ -91,8 +101,9 @@ export async function startSyncEngine(
     ...stateSources.map((source) => source.subscribe(() => state.setState(readState()))),
     entitlement.state.subscribe(({ access }, previous) => {
       // Downloaded subjects now lack their premium guide sections.
-      if (previous.access === 'free' && access !== 'free') void runTask(content.syncContent);
+      if (previous.access !== 'premium' && access === 'premium') void runTask(content.syncContent);
     }),
+    practiceSessions.addSessionListener(() => void runTask(practiceSessions.updatePins)),
     scheduler.startScheduler(() => {
       if (connection.getState().isConnected) void uploadNow();
     }),
@@ -109,6 +120,9 @@ export async function startSyncEngine(
     state,
     syncNow,
     uploadNow,
+    async dismissRejections() {
+      await Promise.all(uploaders.map((uploader) => uploader.dismissRejections()));
+    },
     stopSync() {
       runner.stopRunner();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

@@ -20,6 +20,7 @@ export type Uploader = {
   queueState: StoreApi<UploadQueueState>;
   /** Rejects on the first failure that a retry could fix. */
   uploadRecords: () => Promise<void>;
+  dismissRejections: () => Promise<void>;
 };
 
 /** Records that are stored on the device first and uploaded later. */
@@ -86,6 +87,7 @@ export async function openSyncedRecords<Value>(
   return {
     uploader: {
       queueState: queue.state,
+      dismissRejections: queue.dismissRejections,
       async uploadRecords() {
         for (const id of queue.state.getState().unsentIds) {
           await uploadMutex.runExclusive(() => uploadRecord(id));

@@ -54,6 +54,29 @@ describe('the task runner', () => {
     expect(runner.state.getState()).toEqual({ isRunning: false, errors: [] });
   });
 
+  it('reports a failure while the coalesced run is still active', async () => {
+    const runner = createTaskRunner();
+    const task = vi.fn(() => new Promise<void>(() => {})).mockRejectedValueOnce('timeout');
+
+    void Promise.all([runner.runTask(task), runner.runTask(task)]);
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(runner.state.getState()).toEqual({ isRunning: true, errors: ['timeout'] });
+  });
+
+  it('restarts the backoff of a failing task when another task recovers', async () => {
+    const { runTask } = createTaskRunner();
+    const [failingTask, recoveringTask] = [createFailingTask(), createFailingTask()];
+    await Promise.all([runTask(failingTask), runTask(recoveringTask)]);
+    await vi.advanceTimersByTimeAsync(35_000);
+    failingTask.mockClear();
+
+    await runTask(recoveringTask.mockResolvedValue());
+    await vi.advanceTimersByTimeAsync(5_000);
+
+    expect(failingTask).toHaveBeenCalledTimes(1);
+  });
+
   it('does not retry while retries are paused', async () => {
     const runner = createTaskRunner();
     runner.setRetriesPaused(true);

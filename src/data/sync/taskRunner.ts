@@ -49,13 +49,19 @@ export function createTaskRunner(): TaskRunner {
     retryTimer = setTimeout(retryFailedTasks, getBackoffDelayMs(retryCount, Math.random()));
   }
 
-  async function runWhileRequested(task: SyncTask): Promise<void> {
-    while (!isStopped && requestedTasks.delete(task)) {
-      await task().then(
-        () => errorsByTask.delete(task),
-        (error: unknown) => errorsByTask.set(task, error),
-      );
+  async function runOnce(task: SyncTask): Promise<void> {
+    try {
+      await task();
+      // Tasks usually fail for the same reason, so the others need not wait out a long delay.
+      if (errorsByTask.delete(task)) resetBackoff();
+    } catch (error) {
+      errorsByTask.set(task, error);
+      if (!isStopped) publishState();
     }
+  }
+
+  async function runWhileRequested(task: SyncTask): Promise<void> {
+    while (!isStopped && requestedTasks.delete(task)) await runOnce(task);
     activeRuns.delete(task);
     if (isStopped) return;
     if (errorsByTask.size > 0) scheduleRetry();

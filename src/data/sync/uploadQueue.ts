@@ -4,7 +4,8 @@ import type { AppErrorCode } from '../../lib/appError';
 import type { ScopedStorage } from '../storage/scopedStorage';
 import { openStoredValue } from '../storage/storedValue';
 
-export type UploadRejection = { id: string; code: AppErrorCode };
+/** A dismissed rejection is kept, because it prevents the automatic upload of a refused receipt. */
+export type UploadRejection = { id: string; code: AppErrorCode; isDismissed?: boolean };
 
 export type UploadQueueState = { unsentIds: string[]; rejections: UploadRejection[] };
 
@@ -16,6 +17,7 @@ type UploadQueue = {
   markUnsent: (id: string) => Promise<void>;
   markSent: (id: string) => Promise<void>;
   markRejected: (rejection: UploadRejection) => Promise<void>;
+  dismissRejections: () => Promise<void>;
 };
 
 function omitId({ unsentIds, rejections }: UploadQueueState, id: string): UploadQueueState {
@@ -46,5 +48,10 @@ export async function openUploadQueue(storage: ScopedStorage): Promise<UploadQue
         const { unsentIds, rejections } = omitId(queue, rejection.id);
         return { unsentIds, rejections: [...rejections, rejection] };
       }),
+    dismissRejections: () =>
+      updateValue(({ unsentIds, rejections }) => ({
+        unsentIds,
+        rejections: rejections.map((rejection) => ({ ...rejection, isDismissed: true })),
+      })),
   };
 }

@@ -13,6 +13,8 @@ export type HttpClientOptions = {
   /** Once aborted, the client sends no request and delivers no response. */
   signal?: AbortSignal;
   onUnauthorized?: () => void;
+  /** Called after each request that was not cancelled. A captive portal is not the API. */
+  onRequestSettled?: (isApiReachable: boolean) => void;
 };
 
 export type Tagged<Body> = { body: Body; etag: string };
@@ -29,6 +31,11 @@ function isObject(value: unknown): value is object {
 
 function isErrorResponse(body: unknown): body is ErrorResponse & { code: ServerErrorCode } {
   return isObject(body) && 'code' in body && 'message' in body;
+}
+
+function isSuccess({ status, data, config }: AxiosResponse<unknown>): boolean {
+  if (status === 304) return Boolean(config.headers.get('If-None-Match'));
+  return status < 300 && isObject(data);
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
@@ -48,15 +55,17 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     // A request's own `signal` replaces the client's, so axios alone does not enforce the latter.
     assertClientOpen(config);
     const response = await axiosInstance.request<unknown>(config).catch((error: unknown) => {
-      const code = isCancel(error) ? 'request_cancelled' : 'network_unavailable';
-      throw new AppError(code, `No response for ${config.url}: ${String(error)}`);
+      if (isCancel(error)) throw new AppError('request_cancelled', `Cancelled: ${config.url}`);
+      options.onRequestSettled?.(false);
+      throw new AppError('network_unavailable', `No response for ${config.url}: ${String(error)}`);
     });
     assertClientOpen(config);
+    options.onRequestSettled?.(isSuccess(response) || isErrorResponse(response.data));
+    if (!isSuccess(response)) throwResponseError(response);
     return response;
   }
 
-  function readBody({ status, data, config }: AxiosResponse<unknown>): object {
-    if (status < 300 && isObject(data)) return data;
+  function throwResponseError({ status, data, config }: AxiosResponse<unknown>): never {
     // A captive portal or proxy can answer with any status; only the API's own errors count.
     if (!isErrorResponse(data)) {
       throw new AppError('invalid_response', `Non-API body with status ${status}: ${config.url}`);
@@ -66,13 +75,13 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   }
 
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-    return readBody(await fetchResponse(config)) as Body;
+    return (await fetchResponse(config)).data as Body;
   }
 
   async function getIfChanged<Body>(url: string, etag?: string): Promise<Tagged<Body> | null> {
     const response = await fetchResponse({ url, headers: { 'If-None-Match': etag } });
     if (response.status === 304) return null;
-    return { body: readBody(response) as Body, etag: String(response.headers.etag) };
+    return { body: response.data as Body, etag: String(response.headers.etag) };
   }
 
   return { sendRequest, getIfChanged };

@@ -10,8 +10,8 @@ const PREMIUM: CachedEntitlement = {
 };
 
 describe('getAccessLevel', () => {
-  it('is free before the first check', () => {
-    expect(getAccessLevel(null, new Date('2027-01-11T15:00:00.000Z'))).toBe('free');
+  it('is unverified before the first check', () => {
+    expect(getAccessLevel(null, new Date('2027-01-11T15:00:00.000Z'))).toBe('unverified');
   });
 
   it('is free for an old check that found no premium', () => {

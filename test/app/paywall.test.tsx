@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { unavailableBillingService } from '../../src/lib/device/unavailableBillingService';
 import { createAppFixture, startApp } from './support/appFixture';
-import { pressButton, pressRadio } from './support/interactions';
+import { pressButton, pressRadio, waitForTextRemoval } from './support/interactions';
 
 const RECEIPT_ROUTE = 'POST /entitlement/receipts';
 const REVIEW_QUEUE_HEADING = 'Como funciona';
@@ -161,15 +161,36 @@ describe('a queued receipt', () => {
     expect(await screen.findByText(REVIEW_QUEUE_HEADING)).toBeOnTheScreen();
   });
 
-  it('prevents a second purchase after a restart', async () => {
+  it('prevents a second purchase after a restart while the store status is unknown', async () => {
     const app = await startWithQueuedReceipt();
+    app.billing.status = 'unknown';
     await app.launchApp();
 
     await openPaywall();
 
-    expect(await screen.findByText('A loja já tem uma assinatura sua')).toBeOnTheScreen();
+    expect(await screen.findByText('Compra guardada')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Assinar' })).toBeNull();
   });
+
+  it('is no longer reported as pending once the server refuses it', async () => {
+    const app = await startWithQueuedReceipt();
+    app.server.injectFault({ type: 'apiError', code: 'invalid_receipt', route: RECEIPT_ROUTE });
+
+    app.setAirplaneMode(false);
+
+    await waitForTextRemoval('Compra guardada');
+  });
+});
+
+it('offers no purchase when the store already has an active subscription', async () => {
+  const app = await createAppFixture();
+  app.device.services.billing.status = 'active';
+  await app.launchApp();
+
+  await openPaywall();
+
+  expect(await screen.findByText('A loja já tem uma assinatura sua')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Assinar' })).toBeNull();
 });
 
 describe('a restore', () => {

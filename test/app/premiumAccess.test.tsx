@@ -5,8 +5,9 @@ import type { Entitlement } from '@certame/contract';
 
 import { PremiumBanner } from '../../src/components/premium/PremiumBanner';
 import { unavailableBillingService } from '../../src/lib/device/unavailableBillingService';
+import { signIn } from './support/accountSteps';
 import { createAppFixture, startApp } from './support/appFixture';
-import { fillInput, openTab, pressButton } from './support/interactions';
+import { openTab, pressButton } from './support/interactions';
 import { setAppState } from './support/platformEvents';
 
 const AD_TEXT = 'Espaço publicitário';
@@ -116,11 +117,7 @@ describe('the ad', () => {
     app.server.injectFault({ type: 'hang', route: 'GET /entitlement' });
     await app.launchApp({ AdBanner });
 
-    await pressButton('Entrar com e-mail');
-    await fillInput('E-mail', 'ana@example.com');
-    await pressButton('Enviar código');
-    await screen.findByText('Confira o seu e-mail');
-    await fillInput('Código de acesso', app.server.accounts.getLastCode('ana@example.com'));
+    await signIn(app);
     await screen.findByText('Olá, Ana');
 
     expect(AdBanner).not.toHaveBeenCalled();

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { countDueCards } from '../../domain/progress/reviewQueue';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { useVerifiedAccessLevel } from '../../hooks/premium/useEntitlement';
+import { useAccessLevel } from '../../hooks/premium/useAccessLevel';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useToday } from '../../hooks/useToday';
-import { Tag } from '../ui/Tag';
 import { NavigationCard } from '../ui/NavigationCard';
+import { Tag } from '../ui/Tag';
 
 export function DueReviewCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const accessLevel = useVerifiedAccessLevel();
+  const accessLevel = useAccessLevel();
   const isNarrowLayout = useIsNarrowLayout();
   const dueCount = countDueCards(useProgressSummary(), useToday());
   const openReviewQueue = () => navigation.navigate('ReviewQueue');

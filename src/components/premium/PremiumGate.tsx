@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
-import { useVerifiedAccessLevel } from '../../hooks/premium/useEntitlement';
+import { useAccessLevel } from '../../hooks/premium/useAccessLevel';
 import { Page } from '../ui/Page';
 import { TopBar } from '../ui/TopBar';
 import { PaywallPage } from './PaywallPage';
@@ -8,7 +8,7 @@ import { VerificationPrompt } from './VerificationPrompt';
 
 /** Wraps a whole premium screen, including its `Page`, and mounts it only for a premium user. */
 export function PremiumGate({ children }: PropsWithChildren) {
-  const accessLevel = useVerifiedAccessLevel();
+  const accessLevel = useAccessLevel();
   if (accessLevel === 'premium') return children;
   if (accessLevel === 'free') return <PaywallPage />;
   return (

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { CachedEntitlement } from '../../domain/entitlement';
 import { getLocalDate } from '../../domain/localDate';
-import { useEntitlement, useVerifiedAccessLevel } from '../../hooks/premium/useEntitlement';
+import { useAccessLevel } from '../../hooks/premium/useAccessLevel';
+import { useEntitlement } from '../../hooks/premium/useEntitlement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -63,7 +64,7 @@ function EntitlementDetails({ entitlement }: { entitlement: CachedEntitlement })
 
 export function SubscriptionCard() {
   const { t } = useTranslation();
-  const accessLevel = useVerifiedAccessLevel();
+  const accessLevel = useAccessLevel();
   const entitlement = useEntitlement();
   return (
     <Card>

@@ -8,10 +8,10 @@ import type { RepositoryDependencies } from '../repositoryDependencies';
 import { openStoredValue } from '../storage/storedValue';
 
 /** `entitlement` is null until the first successful check on this device. */
-export type EntitlementState = { access: AccessLevel; entitlement: CachedEntitlement | null };
+export type EntitlementCacheState = { access: AccessLevel; entitlement: CachedEntitlement | null };
 
 type EntitlementCache = {
-  state: StoreApi<EntitlementState>;
+  state: StoreApi<EntitlementCacheState>;
   /** Requests run one at a time, so an older response never replaces a newer one. */
   updateFromServer: (requestEntitlement: () => Promise<Entitlement>) => Promise<void>;
 };
@@ -22,7 +22,7 @@ export async function openEntitlementCache(
 ): Promise<EntitlementCache> {
   const stored = await openStoredValue<CachedEntitlement | null>(storage, 'entitlement', null);
 
-  function buildState(): EntitlementState {
+  function buildState(): EntitlementCacheState {
     const entitlement = stored.state.getState();
     return { access: getAccessLevel(entitlement, clock.getNow()), entitlement };
   }

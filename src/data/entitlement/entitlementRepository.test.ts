@@ -66,6 +66,58 @@ describe('purchasePlan', () => {
   });
 });
 
+describe('a receipt queued before a restart, with the store offline', () => {
+  async function restartWithQueuedReceipt() {
+    const { device, entitlement, billing, disconnectDevice } = await startAsFreeUser();
+    const reconnectDevice = disconnectDevice(device);
+    await entitlement.purchasePlan(PLAN_ID);
+    billing.status = 'unknown';
+    billing.receipts = [];
+    await device.launchApp();
+    return { device, reconnectDevice, entitlement: device.getUserData().entitlement };
+  }
+
+  it('sets hasUnsentReceipt', async () => {
+    const { entitlement } = await restartWithQueuedReceipt();
+
+    expect(entitlement.state.getState().hasUnsentReceipt).toBe(true);
+  });
+
+  it('clears hasUnsentReceipt once it is uploaded', async () => {
+    const { device, entitlement, reconnectDevice } = await restartWithQueuedReceipt();
+
+    reconnectDevice();
+    await syncDevices(device);
+
+    expect(entitlement.state.getState().hasUnsentReceipt).toBe(false);
+  });
+
+  it('makes a restore report a pending purchase', async () => {
+    const { entitlement } = await restartWithQueuedReceipt();
+
+    expect(await entitlement.restorePurchases()).toBe('pending');
+  });
+});
+
+describe("a subscriber's first check on a device", () => {
+  it('adds the premium guide sections to a subject that a free user downloaded', async () => {
+    const { server, device, signInWithCode } = await startAsFreeUser();
+    await device.getUserData().content.startDownload('portugues');
+    await device.getAppData().signOut();
+    const { profile } = server.accounts.createAccount({ email: 'bia@example.com' });
+    server.entitlements.grantPremium(profile.id);
+    const heldCheck = server.injectFault({ type: 'holdResponse', route: 'GET /entitlement' });
+    await signInWithCode(device, 'bia@example.com');
+    const { content } = device.getUserData();
+    await content.syncContent();
+
+    heldCheck.removeFault();
+    await waitUntil(() => getSyncState(device).status === 'idle');
+
+    expect(content.state.getState().downloads.portugues?.pack?.hasPremiumChunks).toBe(true);
+  });
+});
+
 describe('restorePurchases', () => {
   it("grants premium for the store account's subscription", async () => {
     const { entitlement, billing } = await startAsFreeUser();

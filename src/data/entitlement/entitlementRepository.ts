@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Receipt } from '@certame/contract';
 
@@ -7,11 +7,13 @@ import type { BillingService, SubscriptionPlan } from '../../lib/services/billin
 import type { ContentRepository } from '../content/contentTypes';
 import type { RepositoryDependencies } from '../repositoryDependencies';
 import type { Uploader } from '../sync/syncedRecords';
-import { openEntitlementCache, type EntitlementState } from './entitlementCache';
+import { openEntitlementCache, type EntitlementCacheState } from './entitlementCache';
 import { openReceiptQueue } from './receiptQueue';
 
+type EntitlementState = EntitlementCacheState & { hasUnsentReceipt: boolean };
+
 /** `pending`: the receipt is stored, and premium starts when the server can be reached. */
-export type ReceiptOutcome = 'active' | 'pending' | 'notActive';
+type ReceiptOutcome = 'active' | 'pending' | 'notActive';
 
 /** A purchase or restore rejects with the server's code, such as `receipt_in_use`, if refused. */
 export type EntitlementRepository = {
@@ -29,22 +31,29 @@ export async function openEntitlementRepository(
   content: ContentRepository,
 ): Promise<EntitlementRepository & EntitlementSync> {
   const { api, scheduleUpload } = dependencies;
-  const { state, updateFromServer } = await openEntitlementCache(
-    dependencies,
-    content.setPremiumAccess,
-  );
+  const cache = await openEntitlementCache(dependencies, content.setPremiumAccess);
   const { uploader, addReceipt, canUploadAutomatically } = await openReceiptQueue(
     dependencies,
-    (receipt) => updateFromServer(() => api.account.postReceipt(receipt)),
+    (receipt) => cache.updateFromServer(() => api.account.postReceipt(receipt)),
   );
+
+  const buildState = (): EntitlementState => ({
+    ...cache.state.getState(),
+    hasUnsentReceipt: uploader.queueState.getState().unsentIds.length > 0,
+  });
+  const state = createStore(buildState);
+  const publishState = () => state.setState(buildState());
+  cache.state.subscribe(publishState);
+  uploader.queueState.subscribe(publishState);
 
   async function submitReceipts(receipts: Receipt[]): Promise<ReceiptOutcome> {
     const receiptIds = await Promise.all(receipts.map(addReceipt));
     await uploader.uploadRecords().catch(scheduleUpload);
 
-    const { unsentIds, rejections } = uploader.queueState.getState();
-    if (state.getState().access === 'premium') return 'active';
-    if (unsentIds.some((id) => receiptIds.includes(id))) return 'pending';
+    const { access, hasUnsentReceipt } = state.getState();
+    if (access === 'premium') return 'active';
+    if (hasUnsentReceipt) return 'pending';
+    const { rejections } = uploader.queueState.getState();
     const rejection = rejections.find(({ id }) => receiptIds.includes(id));
     if (rejection) throw new AppError(rejection.code, `The server refused receipt ${rejection.id}`);
     return 'notActive';
@@ -60,7 +69,7 @@ export async function openEntitlementRepository(
     restorePurchases: async () => submitReceipts(await billing.restore()),
     uploader,
     async recheckEntitlement() {
-      await updateFromServer(api.account.getEntitlement);
+      await cache.updateFromServer(api.account.getEntitlement);
       if (state.getState().access !== 'free' || (await billing.getStatus()) !== 'active') return;
       for (const receipt of await billing.restore()) {
         if (await canUploadAutomatically(receipt)) await addReceipt(receipt);

@@ -4,14 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { GuideSectionOutline } from '@certame/contract';
 
 import { useUserData } from '../../store/appContext';
-import { useVerifiedAccessLevel } from '../premium/useEntitlement';
+import { useAccessLevel } from '../premium/useAccessLevel';
 import { useAction } from '../useAction';
 
 /** The current section of a guide, which is stored per topic. At most one section is expanded. */
 export function useGuidePosition(topicId: string, sections: GuideSectionOutline[]) {
   const navigation = useNavigation();
   const { preferences } = useUserData();
-  const accessLevel = useVerifiedAccessLevel();
+  const accessLevel = useAccessLevel();
   const [selection, setSelection] = useState(() => ({
     order: preferences.state.getState().guidePositionByTopicId[topicId],
     isCollapsed: false,

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useServices, useUserData } from '../../store/appContext';
 import { showToast } from '../../store/toastStore';
@@ -21,6 +22,7 @@ export function useStoreStatus() {
 export function useBillingRequest() {
   const { t } = useTranslation();
   const { entitlement } = useUserData();
+  const hasUnsentReceipt = useStore(entitlement.state, (state) => state.hasUnsentReceipt);
   const mutation = useMutation({
     mutationFn: (request: BillingRequest) =>
       request.type === 'purchase'
@@ -31,5 +33,13 @@ export function useBillingRequest() {
       if (outcome === 'active') showToast(t('premium.unlocked'));
     },
   });
-  return { ...mutation, noticeName: mutation.data === 'active' ? undefined : mutation.data };
+
+  /** The `pending` notice follows the upload queue, which outlives the mutation. */
+  function getNoticeName() {
+    if (mutation.isPending) return undefined;
+    if (hasUnsentReceipt) return 'pending' as const;
+    return mutation.data === 'active' || mutation.data === 'pending' ? undefined : mutation.data;
+  }
+
+  return { ...mutation, hasUnsentReceipt, noticeName: getNoticeName() };
 }

@@ -12,15 +12,16 @@ export function usePurchaseForm() {
 
   const plans = plansQuery.data ?? [];
   const isActiveInStore = storeStatusQuery.data === 'active';
-  const initialNotice = isActiveInStore ? ('alreadyPurchased' as const) : undefined;
+  const initialNotice =
+    isActiveInStore && request.isIdle ? ('alreadyPurchased' as const) : undefined;
 
   return {
     plansQuery,
     selectedPlan: plans.find((plan) => plan.id === selectedPlanId) ?? plans[0],
     selectPlan,
     /** The store has charged the user, so the form must not offer a second purchase. */
-    isPaid: isActiveInStore || request.data === 'pending',
-    noticeName: request.isIdle ? initialNotice : request.noticeName,
+    isPaid: isActiveInStore || request.hasUnsentReceipt,
+    noticeName: request.noticeName ?? initialNotice,
     error: request.error,
     runningRequestType: request.isPending ? request.variables.type : null,
     purchasePlan: (planId: string) =>

@@ -10,13 +10,14 @@ import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Heading } from '../../components/ui/Heading';
 import { Page } from '../../components/ui/Page';
 import { TopBar } from '../../components/ui/TopBar';
+import { useAccessLevel } from '../../hooks/premium/useAccessLevel';
 import { useBillingRequest } from '../../hooks/premium/useBilling';
-import { useVerifiedAccessLevel, useVerifyEntitlement } from '../../hooks/premium/useEntitlement';
+import { useVerifyEntitlement } from '../../hooks/premium/useEntitlement';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) {
   const { t } = useTranslation();
-  const accessLevel = useVerifiedAccessLevel();
+  const accessLevel = useAccessLevel();
   const verification = useVerifyEntitlement();
   const billingRequest = useBillingRequest();
 

@@ -104,6 +104,16 @@ describe('the reading position', () => {
     expect(await screen.findByText('Texto da regra 3.')).toBeOnTheScreen();
   });
 
+  it('is restored at the question after the last answer', async () => {
+    const app = await startInQuickCheck();
+    await answerCorrectly();
+
+    await app.launchApp();
+    await openGuide();
+
+    expect(await screen.findByText('Enunciado 2 de crase.')).toBeOnTheScreen();
+  });
+
   it('ignores a locked section', async () => {
     const app = await startInGuide();
     await pressButton('Regra 4');
@@ -220,6 +230,18 @@ describe('the section score', () => {
     await startInQuickCheck();
     await answerCorrectly();
     await pressButton('Próxima');
+    await answerWrongly();
+
+    await pressButton('Concluir');
+
+    expect(await screen.findByText('Você acertou 1 de 2')).toBeOnTheScreen();
+  });
+
+  it('includes an answer given before a restart', async () => {
+    const app = await startInQuickCheck();
+    await answerCorrectly();
+    await app.launchApp();
+    await openGuide();
     await answerWrongly();
 
     await pressButton('Concluir');

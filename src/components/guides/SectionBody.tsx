@@ -29,8 +29,9 @@ export function SectionBody({ reader, chunk, cardRef, scrollToView }: Props) {
   // The section's header and instructions stay in view for the first question and for the score.
   const scrollTargetRef = currentReference && currentIndex > 0 ? questionRef : cardRef;
 
-  if (!chunk)
+  if (!chunk) {
     return <Notice tone="neutral" icon="information" message={t('guides.sectionRemoved')} />;
+  }
   return (
     <>
       {chunk.body !== '' && <MarkdownView text={chunk.body} />}

@@ -11,7 +11,9 @@ import type {
   SyncPage,
 } from '@certame/contract';
 
+import { getLocalDate } from '../../domain/localDate';
 import { clampAttemptSeconds, createAnswer } from '../../domain/progress/answer';
+import { selectRecentGuideAnswers, type GuideAnswers } from '../../domain/progress/guideAnswers';
 import type { ProgressSummary } from '../../domain/progress/progressSummary';
 import type { QuestionProgress } from '../../domain/progress/questionProgress';
 import { applyQuestionUpdate } from '../../domain/progress/questionUpdate';
@@ -48,6 +50,8 @@ export type ProgressRepository = {
   replaceMockAttempts: (examId: string, attempts: Attempt[]) => Promise<void>;
   /** Returns the known updates by question id, for `applyQuestionUpdate` and `isAnswerCorrect`. */
   loadQuestionUpdates: (questionIds: string[]) => Promise<Map<string, QuestionUpdate>>;
+  /** Returns the answers with which a guide resumes, including those of other devices. */
+  loadGuideAnswers: (questionIds: string[]) => Promise<GuideAnswers>;
   /** Reads storage on the first call only. The result changes when `state.summary` does. */
   loadAnsweredQuestions: () => Promise<QuestionProgress[]>;
   /** Waits for the operations already started. Later ones reject with `request_cancelled`. */
@@ -140,6 +144,12 @@ export async function openProgressRepository({
       }),
     loadQuestionUpdates: (questionIds) =>
       runExclusive(() => projection.loadQuestionUpdates(questionIds)),
+    loadGuideAnswers: (questionIds) =>
+      runExclusive(async () => {
+        const attempts = await log.readAttempts(await projection.loadAttemptIndexes(questionIds));
+        const updates = await projection.loadQuestionUpdates(questionIds);
+        return selectRecentGuideAnswers(attempts, updates, getLocalDate(clock.getNow()));
+      }),
     loadAnsweredQuestions: () => runExclusive(projection.loadAnsweredQuestions),
     close() {
       isClosed = true;

@@ -27,6 +27,7 @@ export type Projection = {
   loadQuestionProgress: (questionId: string) => Promise<QuestionProgress | undefined>;
   loadQuestionUpdates: (questionIds: string[]) => Promise<Map<string, QuestionUpdate>>;
   loadAttemptIds: (questionIds: string[]) => Promise<Set<string>>;
+  loadAttemptIndexes: (questionIds: string[]) => Promise<number[]>;
   loadMockEntryIndexes: (examId: string) => Promise<number[]>;
 };
 
@@ -71,6 +72,10 @@ export async function openProjection(storage: ScopedStorage, log: AttemptLog): P
     async loadAttemptIds(questionIds) {
       const rowsById = await data.questionIndex.loadRows(questionIds);
       return new Set([...rowsById.values()].flatMap(({ attemptIds }) => attemptIds));
+    },
+    async loadAttemptIndexes(questionIds) {
+      const rowsById = await data.questionIndex.loadRows(questionIds);
+      return [...rowsById.values()].flatMap(({ entryIndexes }) => entryIndexes);
     },
     async loadMockEntryIndexes(examId) {
       const rowsById = await data.mockExamIndex.loadRows([examId]);

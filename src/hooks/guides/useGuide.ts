@@ -1,9 +1,13 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
+import type { GuideSectionChunk } from '@certame/contract';
+
+import type { GuideAnswers } from '../../domain/progress/guideAnswers';
 import { useUserData } from '../../store/appContext';
 import { useContentRevision } from '../content/useCatalog';
 
 export type GuideReference = { subjectId: string; topicId: string };
+export type LoadedSection = GuideSectionChunk & { storedAnswers: GuideAnswers };
 
 /** `data` is null when the topic has no guide. */
 export function useGuideOutline({ subjectId, topicId }: GuideReference) {
@@ -23,12 +27,17 @@ export function useGuideSection(
   { subjectId, topicId }: GuideReference,
   sectionOrder: number | null,
 ) {
-  const { content } = useUserData();
+  const { content, progress } = useUserData();
+
+  async function loadSection(order: number): Promise<LoadedSection | null> {
+    const chunk = await content.loadGuideSection(subjectId, topicId, order);
+    if (!chunk) return null;
+    const storedAnswers = await progress.loadGuideAnswers(chunk.questions.map(({ id }) => id));
+    return { ...chunk, storedAnswers };
+  }
+
   return useQuery({
     queryKey: ['guideSection', subjectId, topicId, sectionOrder],
-    queryFn:
-      sectionOrder === null
-        ? skipToken
-        : () => content.loadGuideSection(subjectId, topicId, sectionOrder),
+    queryFn: sectionOrder === null ? skipToken : () => loadSection(sectionOrder),
   });
 }

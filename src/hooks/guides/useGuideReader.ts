@@ -9,6 +9,6 @@ export function useGuideReader(guide: GuideReference) {
   const sections = outlineQuery.data?.sections ?? [];
   const position = useGuidePosition(guide.topicId, sections);
   const sectionQuery = useGuideSection(guide, position.openOrder);
-  const questions = useSectionQuestions(position.openOrder, sectionQuery.data?.questions ?? []);
+  const questions = useSectionQuestions(position.openOrder, sectionQuery.data ?? null);
   return { guide, outlineQuery, sections, position, sectionQuery, questions };
 }

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { OptionKey } from '@certame/contract';
 
 import { buildQuestions } from '../builders/contentBuilders';
 import { buildAttempt, buildSyncedChanges } from '../builders/progressBuilders';
 import { createAppFixture, type AppFixture } from './support/appFixture';
-import { pressButton, waitForTextRemoval } from './support/interactions';
+import { pressButton, selectDropdownItem, waitForTextRemoval } from './support/interactions';
 import { answerCorrectly, answerWrongly, finishSession } from './support/playerSteps';
 import { recordAnswers, refreshScreen } from './support/studySteps';
 
@@ -98,12 +98,6 @@ it('orders questions by wrong count, then by recency', async () => {
 });
 
 describe('filters', () => {
-  /** Unlike `selectDropdownItem`, it can open a field that has no value. */
-  async function selectFilter(fieldName: string, choiceLabel: string): Promise<void> {
-    fireEvent.press(await screen.findByLabelText(fieldName));
-    fireEvent.press(await screen.findByLabelText(choiceLabel));
-  }
-
   beforeEach(async () => {
     const questions = [
       ...buildQuestions(1),
@@ -115,27 +109,27 @@ describe('filters', () => {
   });
 
   it('lists only the selected subject', async () => {
-    await selectFilter('Matéria:', 'Língua Portuguesa');
+    await selectDropdownItem('Matéria', 'Língua Portuguesa');
 
     expect(await listStems()).toEqual(['Enunciado 1 de crase.']);
   });
 
   it('lists only the selected board', async () => {
-    await selectFilter('Banca:', 'Fundação Ipê');
+    await selectDropdownItem('Banca', 'Fundação Ipê');
 
     expect(await listStems()).toEqual(['Enunciado 1 de juros.']);
   });
 
   it('lists every board again after the board is cleared', async () => {
-    await selectFilter('Banca:', 'Fundação Ipê');
+    await selectDropdownItem('Banca', 'Fundação Ipê');
 
-    await selectFilter('Banca: Fundação Ipê', 'Todas as bancas');
+    await selectDropdownItem('Banca', 'Todas as bancas');
 
     expect(await listStems()).toHaveLength(2);
   });
 
   it('reviews only the matching questions', async () => {
-    await selectFilter('Banca:', 'Fundação Ipê');
+    await selectDropdownItem('Banca', 'Fundação Ipê');
 
     await pressButton('Revisar 1 questão');
 
@@ -144,8 +138,8 @@ describe('filters', () => {
   });
 
   it('offers to clear filters that match nothing', async () => {
-    await selectFilter('Matéria:', 'Língua Portuguesa');
-    await selectFilter('Banca:', 'Fundação Ipê');
+    await selectDropdownItem('Matéria', 'Língua Portuguesa');
+    await selectDropdownItem('Banca', 'Fundação Ipê');
 
     await pressButton('Limpar filtros');
 
@@ -203,16 +197,7 @@ describe('offline, with 3 Portuguese and 2 math errors', () => {
     expect(screen.getByText('Questão 1 de 2')).toBeOnTheScreen();
   });
 
-  it('counts the cached questions of a subject that is not downloaded', async () => {
-    await app.device.getUserData().content.loadQuestion({ id: 'juros-1', ...MATH_TOPIC });
-    app.setAirplaneMode(true);
-
-    await openNotebook(app);
-
-    expect(await screen.findByText('Revisar 2 questões')).toBeOnTheScreen();
-  });
-
-  it('counts only stored questions when the device is connected but the API is unreachable', async () => {
+  it('counts only the downloaded subject when the device is connected but the API is unreachable', async () => {
     await app.device.getUserData().content.startDownload('matematica');
     app.server.injectFault({ type: 'unreachable' });
 
@@ -221,7 +206,7 @@ describe('offline, with 3 Portuguese and 2 math errors', () => {
     expect(await screen.findByText('Revisar 2 questões')).toBeOnTheScreen();
   });
 
-  it('disables the review and asks for a connection when no question is stored', async () => {
+  it('disables the review and asks for a connection when no subject is downloaded', async () => {
     app.setAirplaneMode(true);
 
     await openNotebook(app);

@@ -16,10 +16,10 @@ type Props = { source: PracticeSource; questions: QuestionReference[]; maxSessio
 export function ReviewSessionFooter({ source, questions, maxSessionSize }: Props) {
   const { t } = useTranslation();
   const { mutate: startSession, isPending } = useStartSession();
-  const { availableQuestions, isCheckingCache } = useAvailableQuestions(questions);
+  const availableQuestions = useAvailableQuestions(questions);
   const sessionQuestions = availableQuestions.slice(0, maxSessionSize);
   const isSessionEmpty = sessionQuestions.length === 0;
-  const hasUnavailableQuestions = !isCheckingCache && availableQuestions.length < questions.length;
+  const hasUnavailableQuestions = availableQuestions.length < questions.length;
 
   return (
     <>
@@ -38,7 +38,7 @@ export function ReviewSessionFooter({ source, questions, maxSessionSize }: Props
       )}
       <Button
         label={t('review.session.start', { count: sessionQuestions.length })}
-        isLoading={isPending || (isCheckingCache && isSessionEmpty)}
+        isLoading={isPending}
         isDisabled={isSessionEmpty}
         onPress={() => startSession({ source, questions: sessionQuestions })}
       />

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { getOverallStatistics } from '../../domain/progress/accuracy';
 import { useCatalogLookup } from '../../hooks/content/useCatalog';
 import { useResumableSession } from '../../hooks/home/useResumableSession';
+import { useHasCompleteHistory } from '../../hooks/progress/useHasCompleteHistory';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
-import { describeSessionSource } from './describeSessionSource';
 import { NavigationCard } from '../ui/NavigationCard';
+import { describeSessionSource } from './describeSessionSource';
 
 /** Home's main action: continue the unfinished practice session, or choose a subject. */
 export function PracticeCard() {
@@ -15,9 +16,10 @@ export function PracticeCard() {
   const catalogLookup = useCatalogLookup();
   const session = useResumableSession();
   const { attemptCount } = getOverallStatistics(useProgressSummary());
+  const isNewUser = useHasCompleteHistory() && attemptCount === 0;
 
   if (!session) {
-    const messageKey = attemptCount === 0 ? 'firstPractice' : 'newPractice';
+    const messageKey = isNewUser ? 'firstPractice' : 'newPractice';
     return (
       <NavigationCard
         icon="resume"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Note } from '@certame/contract';
 
 import { useNoteSearch } from '../../hooks/notes/useNoteSearch';
-import { useSyncNow } from '../../hooks/sync/useSync';
+import { useManualSync } from '../../hooks/sync/useManualSync';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
@@ -37,7 +37,7 @@ export function NoteList({ notes, onDelete }: Props) {
           action={{ label: t('notes.noResults.action'), onPress: () => setQuery('') }}
         />
       }
-      onRefresh={useSyncNow()}
+      onRefresh={useManualSync()}
     />
   );
 }

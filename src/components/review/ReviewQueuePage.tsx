@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useReviewQueue } from '../../hooks/review/useReviewQueue';
 import { useManualSync } from '../../hooks/sync/useManualSync';
+import { PartialHistoryNotice } from '../progress/PartialHistoryNotice';
 import { Button } from '../ui/Button';
 import { Page } from '../ui/Page';
 import { QueryContent } from '../ui/QueryContent';
@@ -42,6 +43,7 @@ export function ReviewQueuePage() {
       <QueryContent query={query}>
         {() => (
           <>
+            <PartialHistoryNotice />
             <DueSummaryCard dueQuestions={dueQuestions} />
             <UpcomingReviewsCard dailyCounts={upcomingCounts} />
             <ReviewIntervalsCard />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoteDeletionDialog } from '../../components/notes/NoteDeletionDialog';
 import { NoteList } from '../../components/notes/NoteList';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { HistoryEmptyState } from '../../components/progress/HistoryEmptyState';
 import { Page } from '../../components/ui/Page';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { TopBar } from '../../components/ui/TopBar';
@@ -33,7 +33,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
             hasNotes ? (
               <NoteList notes={notes} onDelete={openDeletionDialog} />
             ) : (
-              <EmptyState
+              <HistoryEmptyState
                 icon="note"
                 tone="warning"
                 title={t('notes.empty.title')}

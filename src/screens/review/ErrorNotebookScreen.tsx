@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { HistoryEmptyState } from '../../components/progress/HistoryEmptyState';
 import { NotebookList } from '../../components/review/NotebookList';
 import { ReviewSessionFooter } from '../../components/review/ReviewSessionFooter';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { TopBar } from '../../components/ui/TopBar';
@@ -33,7 +33,7 @@ export function ErrorNotebookScreen({ navigation }: ScreenProps<'ErrorNotebook'>
       <QueryContent query={notebook.query}>
         {() =>
           isNotebookEmpty ? (
-            <EmptyState
+            <HistoryEmptyState
               icon="celebration"
               tone="success"
               title={t('notebook.empty.title')}

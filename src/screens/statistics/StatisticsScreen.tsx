@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { HistoryEmptyState } from '../../components/progress/HistoryEmptyState';
+import { PartialHistoryNotice } from '../../components/progress/PartialHistoryNotice';
 import { AccuracyBreakdown } from '../../components/statistics/AccuracyBreakdown';
 import { DailyAttemptsCard } from '../../components/statistics/DailyAttemptsCard';
 import { FocusTopics } from '../../components/statistics/FocusTopics';
 import { OverallMetrics } from '../../components/statistics/OverallMetrics';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { Page } from '../../components/ui/Page';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { getOverallStatistics } from '../../domain/progress/accuracy';
@@ -20,7 +21,7 @@ export function StatisticsScreen() {
   return (
     <Page header={<TabHeader title={t('common.tabs.statistics')} />} onRefresh={useManualSync()}>
       {statistics.attemptCount === 0 ? (
-        <EmptyState
+        <HistoryEmptyState
           icon="statistics"
           title={t('statistics.empty.title')}
           message={t('statistics.empty.message')}
@@ -31,6 +32,7 @@ export function StatisticsScreen() {
         />
       ) : (
         <>
+          <PartialHistoryNotice />
           <OverallMetrics statistics={statistics} />
           <DailyAttemptsCard summary={summary} />
           <AccuracyBreakdown summary={summary} />

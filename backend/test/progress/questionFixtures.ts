@@ -21,7 +21,7 @@ export async function insertQuestions(database: Database, count: number): Promis
     )
     select
       'q' || number, number, 'portugues', 'crase', 'aurora', 2024, 'Analista', 'higher', 'multiple',
-      'Enunciado ' || number, '{Um,Dois,Três}', 'A', 'active', 'plain', '', number, 0, now()
+      'Enunciado ' || number, '["Um","Dois","Três"]', 'A', 'active', 'plain', '', number, 0, now()
     from generate_series(1, ${sql.lit(count)}) as number;
   `.execute(database);
 }

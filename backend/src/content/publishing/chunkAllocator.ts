@@ -1,14 +1,22 @@
-import { MAX_QUESTIONS_PER_CHUNK } from '@certame/contract';
+import { MAX_QUESTIONS_PER_CHUNK, MAX_ROWS_PER_INDEX_CHUNK } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
+
+/** An index chunk covers a fixed range of question chunks, so a question keeps both. */
+export const CHUNKS_PER_INDEX = MAX_ROWS_PER_INDEX_CHUNK / MAX_QUESTIONS_PER_CHUNK;
 
 type LastChunk = { number: number; questionCount: number };
 
 export type ChunkAllocator = ReturnType<typeof createChunkAllocator>;
 
+export function getIndexNumber(chunkNumber: number): number {
+  return Math.floor(chunkNumber / CHUNKS_PER_INDEX);
+}
+
 /** Assigns chunk numbers. Questions join only a topic's last chunk, so earlier ones never change. */
 export function createChunkAllocator(database: Database) {
   const lastChunksByTopicId = new Map<string, LastChunk>();
+  const filledIndexes: { topicId: string; indexNumber: number }[] = [];
 
   async function readLastChunk(topicId: string): Promise<LastChunk> {
     const lastChunk = await database
@@ -29,6 +37,8 @@ export function createChunkAllocator(database: Database) {
   async function allocateNewChunk(topicId: string, questionCount: number): Promise<number> {
     const number = (await getLastChunk(topicId)).number + 1;
     lastChunksByTopicId.set(topicId, { number, questionCount });
+    const indexNumber = getIndexNumber(number - 1);
+    if (indexNumber < getIndexNumber(number)) filledIndexes.push({ topicId, indexNumber });
     return number;
   }
 
@@ -41,5 +51,10 @@ export function createChunkAllocator(database: Database) {
     return lastChunk.number;
   }
 
-  return { allocateChunk, allocateNewChunk };
+  /** Removes and returns the index chunks whose range can no longer receive a question. */
+  function drainFilledIndexes() {
+    return filledIndexes.splice(0);
+  }
+
+  return { allocateChunk, allocateNewChunk, drainFilledIndexes };
 }

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/createDatabase';
+import type { LexemeCache } from '../search/lexemeCache';
 import type { Taxonomy } from '../taxonomy';
 import type { ChunkAllocator } from './chunkAllocator';
 
@@ -13,6 +14,7 @@ export type Publication = {
   lastQuestionNumber: number;
   taxonomy: Taxonomy;
   chunkAllocator: ChunkAllocator;
+  lexemeCache: LexemeCache;
   staleChunkNumbersByTopicId: Map<string, Set<number>>;
   staleSubjectIds: Set<string>;
 };

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/createDatabase';
+import { createLexemeCache } from '../search/lexemeCache';
 import { flushSearchIndex } from '../search/searchIndex';
 import { loadTaxonomy } from '../taxonomy';
 import { createChunkAllocator } from './chunkAllocator';
@@ -27,6 +28,7 @@ async function startPublication(database: Database): Promise<Publication> {
     lastQuestionNumber: state.last_question_number,
     taxonomy: await loadTaxonomy(database),
     chunkAllocator: createChunkAllocator(database),
+    lexemeCache: createLexemeCache(database),
     staleChunkNumbersByTopicId: new Map(),
     staleSubjectIds: new Set(),
   };

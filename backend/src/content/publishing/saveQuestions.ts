@@ -74,5 +74,5 @@ export async function saveQuestions(
   const replacedRecords = changes.flatMap((change) => change.published ?? []);
   for (const record of [...replacedRecords, ...records]) markStale(publication, record);
   await upsertRecords(publication.database, records);
-  await updateSearchIndex(publication.database, records);
+  await updateSearchIndex(publication, records);
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { InvalidValueError } from '../contentErrors';
 import { createFigureImporter } from '../figures/figureImporter';
 import type { Publication } from '../publishing/publication';
+import { rebuildFilledChunks } from '../publishing/rebuildTopicChunks';
 import { saveQuestions, type QuestionChange } from '../publishing/saveQuestions';
 import { FORMATTED_COLUMNS } from '../spreadsheets/columns';
 import { formatCellProblem, formatLocation, type SheetRow } from '../spreadsheets/sheetRow';
@@ -112,8 +113,8 @@ export async function createBatchImporter(
     if (isReactivated) counts.reactivatedCount += 1;
   }
 
-  async function listChanges(sheetRows: SheetRow[]): Promise<QuestionChange[]> {
-    const matches = await matchRows(await parseRows(sheetRows));
+  async function listChanges(rows: KeyedRow[]): Promise<QuestionChange[]> {
+    const matches = await matchRows(rows);
     const changes = matches.filter(
       ({ draft, published }) => !published || !isDraftUnchanged(draft, published),
     );
@@ -122,13 +123,15 @@ export async function createBatchImporter(
     return changes;
   }
 
-  async function saveChanges(changes: QuestionChange[]): Promise<void> {
+  async function saveRows(rows: KeyedRow[]): Promise<void> {
+    const changes = await listChanges(rows);
     await saveQuestions(publication, changes);
     const examHashes = [...new Set(changes.map((change) => change.draft.exam_hash))];
     await sql`
       insert into published_exams select unnest(${examHashes}::text[]) on conflict do nothing
     `.execute(database);
+    await rebuildFilledChunks(publication);
   }
 
-  return { listChanges, saveChanges };
+  return { parseRows, saveRows };
 }

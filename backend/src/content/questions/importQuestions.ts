@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import { MAX_QUESTIONS_PER_CHUNK } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
+import { waitForAll } from '../../database/waitForAll';
 import { sumValues } from '../collections';
 import { InvalidContentError } from '../contentErrors';
 import type { Publication, PublicationOptions, UpdatedSubject } from '../publishing/publication';
@@ -67,12 +68,14 @@ async function* readBatches(filePaths: string[], options: ImportOptions, diagnos
 }
 
 async function importBatches(importer: BatchImporter, batches: AsyncIterator<SheetRow[], void>) {
-  let batch = await batches.next();
-  while (!batch.done) {
-    const changes = await importer.listChanges(batch.value);
-    // The next batch is read while PostgreSQL writes this one.
-    [batch] = await Promise.all([batches.next(), importer.saveChanges(changes)]);
+  async function parseNextBatch() {
+    const batch = await batches.next();
+    return batch.done ? null : importer.parseRows(batch.value);
   }
+
+  let rows = await parseNextBatch();
+  // Node parses the next batch while PostgreSQL writes this one.
+  while (rows) [rows] = await waitForAll([parseNextBatch(), importer.saveRows(rows)]);
 }
 
 /** Publishes the rows of CSV and XLSX files, or throws `InvalidContentError` and publishes none. */

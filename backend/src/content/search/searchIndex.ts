@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/createDatabase';
 import type { QuestionRecord } from '../../database/tables/contentTables';
-import { getStemText, normalizeSearchText } from './searchText';
+import type { Publication } from '../publishing/publication';
+import { getStemText } from './searchText';
 
 /**
  * A GIN index returns matches unordered, so the newest page for a common word would need all of
@@ -11,22 +12,23 @@ import { getStemText, normalizeSearchText } from './searchText';
 export const QUESTIONS_PER_SEGMENT = 4_000;
 
 export async function updateSearchIndex(
-  database: Database,
+  { database, lexemeCache }: Publication,
   questions: QuestionRecord[],
 ): Promise<void> {
   const questionIds = questions.map((question) => question.id);
-  const entries = questions
-    .filter((question) => question.status !== 'removed')
-    .map((question) => ({
-      id: question.id,
-      number: question.number,
-      words: normalizeSearchText(getStemText(question)),
-    }));
   await sql`delete from search_entries where question_id = any(${questionIds})`.execute(database);
+
+  const listedQuestions = questions.filter((question) => question.status !== 'removed');
+  const vectors = await lexemeCache.buildSearchVectors(listedQuestions.map(getStemText));
+  const entries = listedQuestions.map(({ id, number }, index) => ({
+    question_id: id,
+    question_number: number,
+    segment: Math.floor(number / QUESTIONS_PER_SEGMENT),
+    lexemes: vectors[index],
+  }));
   await sql`
-    insert into search_entries (question_id, question_number, segment, lexemes)
-    select id, number, number / ${QUESTIONS_PER_SEGMENT}, strip(to_tsvector('portuguese', words))
-    from json_to_recordset(${JSON.stringify(entries)}) as entry (id text, number integer, words text)
+    insert into search_entries
+    select * from json_populate_recordset(null::search_entries, ${JSON.stringify(entries)})
   `.execute(database);
 }
 

@@ -44,7 +44,8 @@ async function createContentTables(database: Kysely<unknown>): Promise<void> {
       type text not null,
       passage text,
       stem text not null,
-      options text[] not null,
+      -- pg parses json much faster than text[].
+      options json not null,
       answer_key text,
       status text not null,
       commentary text,

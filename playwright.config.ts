@@ -5,6 +5,10 @@ import { findChromium } from './test/e2e/support/findChromium';
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'readmeScreenshots.ts' },
+  ],
   fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

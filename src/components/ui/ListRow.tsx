@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { GAP, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { Column } from './Flex';
+import { COMPACT_MAX_FONT_SCALE, GAP, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -27,10 +27,13 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
 }: Props) {
+  // Large text needs the row's whole width, or long words break in the middle.
+  const isStacked = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
   const content = (
     <>
-      {leading}
+      {!isStacked && leading}
       <Column isExpanded>
+        {isStacked && <Row>{leading}</Row>}
         {overline !== undefined && (
           <Typography variant="overline" tone="neutral">
             {overline}

@@ -20,7 +20,8 @@ export function SelectField<Value>({ choices, value, onChange, ...fieldProps }: 
         accessibilityLabel={`${fieldProps.label}: ${selectedChoice?.label ?? ''}`}
         data={choices}
         value={selectedChoice}
-        placeholder={fieldProps.label}
+        // The library shows the placeholder for a choice whose value is null.
+        placeholder={selectedChoice?.label ?? fieldProps.label}
         autoScroll={false}
         onChange={(choice: Choice<Value>) => onChange(choice.value)}
       />

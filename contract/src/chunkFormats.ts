@@ -30,14 +30,12 @@ export type Question = QuestionReference & {
   updatedAt: string;
 };
 
-/** A question chunk is this object as JSON. */
-export type QuestionChunk = {
-  ids: string[];
-  /** For each id, the byte offset at which its line ends in the inflated text. */
-  endOffsets: number[];
-  /** The base64 of the raw DEFLATE of JSON Lines, with one `Question` per line. */
-  deflatedLines: string;
-};
+/**
+ * A question chunk has three fields, as in `q1,q2;812,1730;<base64>`: the question ids, the byte
+ * offset at which each question's line ends, and the raw DEFLATE of one JSON `Question` per line.
+ * It has no character that JSON escapes, which would slow the parsing of a download.
+ */
+export const QUESTION_CHUNK_SEPARATOR = ';';
 
 /** The character code of "0", which stands for `values[0]` in `IndexColumn.codes`. */
 export const FIRST_COLUMN_CODE = 48;
@@ -47,6 +45,9 @@ export const FIRST_COLUMN_CODE = 48;
  * A phone parses one string many times faster than an array with an element per row.
  */
 export type IndexColumn<Value> = { values: Value[]; codes: string };
+
+/** How many rows have this level and status, for each of `IndexChunk.boardIds.values`. */
+export type IndexSubtotal = { level: EducationLevel; status: QuestionStatus; rowCounts: number[] };
 
 /** An index chunk is this object as JSON: parallel columns with one row per question. */
 export type IndexChunk = {
@@ -58,6 +59,8 @@ export type IndexChunk = {
   statuses: IndexColumn<QuestionStatus>;
   /** The `number` of the topic's question chunk that holds the question. */
   chunkNumbers: IndexColumn<number>;
+  /** Lets a phone count by board, level and status without scanning the rows. */
+  subtotals: IndexSubtotal[];
 };
 
 /** A guide section chunk is this object as JSON. Its questions are of the guide's subject. */

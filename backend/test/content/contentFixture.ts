@@ -1,13 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
 
-import type {
-  Catalog,
-  ChunkBatch,
-  PackManifest,
-  PackTopic,
-  Question,
-  QuestionChunk,
-} from '@certame/contract';
+import type { Catalog, ChunkBatch, PackManifest, PackTopic, Question } from '@certame/contract';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
@@ -106,7 +99,7 @@ export function setUpContentFixture() {
     for (const subject of await listSubjects()) {
       const { topics } = await getJson<PackManifest>(`/subjects/${subject.id}/pack`);
       for (const { hash } of topics.flatMap((topic) => topic.questionChunks)) {
-        const { deflatedLines } = JSON.parse(await getChunkContent(hash)) as QuestionChunk;
+        const deflatedLines = (await getChunkContent(hash)).split(';').at(-1) ?? '';
         const text = inflateRawSync(Buffer.from(deflatedLines, 'base64')).toString();
         const lines = text.trimEnd().split('\n');
         questionChunks.push(lines.map((line) => JSON.parse(line) as Question));

@@ -87,6 +87,10 @@ describe('chunk layout', () => {
       levels: { values: ['elementary', 'higher'], codes: '01' },
       statuses: { values: ['active', 'annulled'], codes: '01' },
       chunkNumbers: { values: [0], codes: '00' },
+      subtotals: [
+        { level: 'elementary', status: 'active', rowCounts: [1, 0] },
+        { level: 'higher', status: 'annulled', rowCounts: [0, 1] },
+      ],
     });
   });
 

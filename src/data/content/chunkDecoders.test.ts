@@ -1,7 +1,7 @@
 import { Inflate } from 'fflate';
 import { beforeEach, expect, it, vi } from 'vitest';
 
-import type { Question, QuestionChunk } from '@certame/contract';
+import type { Question } from '@certame/contract';
 
 import { encodeQuestionChunk } from '../../../backend/src/content/chunks/encodeChunks';
 import { buildQuestion, buildQuestions } from '../../../test/builders/contentBuilders';
@@ -23,12 +23,8 @@ function countConsumedBytes(): number {
   return pushSpy.mock.calls.reduce((total, [bytes]) => total + bytes.length, 0);
 }
 
-function buildQuestionChunk(questions: Question[]): QuestionChunk {
-  return JSON.parse(encodeQuestionChunk(questions).content) as QuestionChunk;
-}
-
 function countDeflatedBytes(questions: Question[]): number {
-  return atob(buildQuestionChunk(questions).deflatedLines).length;
+  return atob(encodeQuestionChunk(questions).content.split(';').at(-1) ?? '').length;
 }
 
 beforeEach(() => {
@@ -59,8 +55,7 @@ it('returns null for an id that the chunk lacks', () => {
 });
 
 it('throws for a truncated DEFLATE stream', () => {
-  const chunk = buildQuestionChunk(buildRandomQuestions());
-  const content = JSON.stringify({ ...chunk, deflatedLines: chunk.deflatedLines.slice(0, 2_000) });
+  const content = encodeQuestionChunk(buildRandomQuestions()).content.slice(0, -4_000);
 
   expect(() => decodeQuestionChunk(content).findQuestion('crase-25')).toThrow('unexpected EOF');
 });

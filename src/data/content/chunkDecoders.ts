@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { Inflate, strFromU8 } from 'fflate';
 
-import type { Question, QuestionChunk } from '@certame/contract';
+import { QUESTION_CHUNK_SEPARATOR, type Question } from '@certame/contract';
 
 /** About one question. A multiple of 4, so that each slice is valid base64. */
 const BASE64_SLICE_LENGTH = 512;
@@ -10,12 +10,17 @@ export function decodeJsonChunk<Value>(content: string): Value {
   return JSON.parse(content) as Value;
 }
 
+function parseQuestionChunk(content: string) {
+  const [ids = '', endOffsets = '', deflatedLines = ''] = content.split(QUESTION_CHUNK_SEPARATOR);
+  return { ids: ids.split(','), endOffsets: endOffsets.split(',').map(Number), deflatedLines };
+}
+
 /**
  * Inflating is the slowest step of opening a question, so the chunk is inflated only as far as
  * the requested question. A later request continues from there.
  */
 export function decodeQuestionChunk(content: string) {
-  const { ids, endOffsets, deflatedLines } = decodeJsonChunk<QuestionChunk>(content);
+  const { ids, endOffsets, deflatedLines } = parseQuestionChunk(content);
   const output = new Uint8Array(endOffsets.at(-1) ?? 0);
   let inputOffset = 0;
   let outputOffset = 0;

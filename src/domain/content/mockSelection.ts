@@ -4,6 +4,7 @@ import { groupItems, shuffleItems, type RandomSource } from './collections';
 import {
   filterActiveRows,
   listMatchingRows,
+  sumSubtotals,
   type AnsweredPredicate,
   type QuestionFilter,
 } from './questionFilter';
@@ -28,10 +29,6 @@ type MockRequest = {
 /** Iterators are lazy, so drawing 120 questions does not scan every segment of every subject. */
 type QuestionIterator = Generator<MockExamQuestion, void>;
 
-function listEligibleRows(segment: IndexSegment, filter: MockFilter): number[] {
-  return filterActiveRows(listMatchingRows(segment, filter), segment);
-}
-
 /** Yields one question from each iterator in turn, until all are exhausted. */
 function* interleaveIterators(iterators: QuestionIterator[]): QuestionIterator {
   const queue = [...iterators];
@@ -49,7 +46,7 @@ function* iterateSegment(
   { filter, getRandom }: MockRequest,
   isMatch: (questionId: string) => boolean,
 ): QuestionIterator {
-  const rowIndexes = listEligibleRows(segment, filter);
+  const rowIndexes = filterActiveRows(listMatchingRows(segment, filter), segment);
   const startIndex = Math.floor(getRandom() * rowIndexes.length);
   for (const rowIndex of rowIndexes.slice(startIndex).concat(rowIndexes.slice(0, startIndex))) {
     const reference = getQuestionReference(segment, rowIndex);
@@ -70,7 +67,7 @@ function* iterateSubject(segments: IndexSegment[], request: MockRequest): Questi
 
 /** Counts the questions that `selectMockQuestions` can draw: annulled ones are excluded. */
 export function countMockQuestions(index: QuestionIndex, filter: MockFilter): number {
-  return index.reduce((total, segment) => total + listEligibleRows(segment, filter).length, 0);
+  return index.reduce((total, segment) => total + sumSubtotals(segment, filter, 'active'), 0);
 }
 
 /**

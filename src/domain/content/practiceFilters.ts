@@ -3,7 +3,7 @@ import type { EducationLevel, Topic } from '@certame/contract';
 import type { QuestionProgress } from '../progress/questionProgress';
 import { shuffleItems, type RandomSource } from './collections';
 import {
-  listMatchingRows,
+  countQuestions,
   type AnsweredPredicate,
   type FilterOptions,
   type QuestionFilter,
@@ -56,9 +56,7 @@ export function preselectLevel(
 ): QuestionFilter {
   if (filter.level !== undefined) return filter;
   const levelFilter = { ...filter, level: profileLevel };
-  const hasMatch = index.some(
-    (segment) => listMatchingRows(segment, levelFilter, isAnswered).length > 0,
-  );
+  const hasMatch = index.some((segment) => countQuestions([segment], levelFilter, isAnswered) > 0);
   return hasMatch ? levelFilter : filter;
 }
 

@@ -20,6 +20,9 @@ describe('countQuestions', () => {
     ['an inclusive minimum year', { minYear: 2022 }, 2],
     ['an inclusive maximum year', { maxYear: 2020 }, 1],
     ['a level', { level: 'elementary' }, 1],
+    ['a board and a level', { boardIds: ['ipe'], level: 'higher' }, 0],
+    ['a board and a year', { boardIds: ['aurora'], maxYear: 2022 }, 1],
+    ['a level and a year', { level: 'higher', maxYear: 2022 }, 1],
     ['several criteria', { topicIds: ['crase'], boardIds: ['aurora'] }, 1],
   ])('filters by %s', (_name, filter, expectedCount) => {
     expect(countQuestions(index, filter, () => false)).toBe(expectedCount);

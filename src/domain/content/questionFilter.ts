@@ -3,6 +3,7 @@ import {
   MAX_ROWS_PER_INDEX_CHUNK,
   type EducationLevel,
   type IndexColumn,
+  type QuestionStatus,
 } from '@certame/contract';
 
 import {
@@ -29,6 +30,10 @@ export type AnsweredPredicate = (questionId: string) => boolean;
 
 const ALL_ROW_INDEXES = Array.from({ length: MAX_ROWS_PER_INDEX_CHUNK }, (_value, index) => index);
 
+function isSelectedTopic({ topicId }: IndexSegment, { topicIds = [] }: QuestionFilter): boolean {
+  return topicIds.length === 0 || topicIds.includes(topicId);
+}
+
 export function filterActiveRows(rowIndexes: number[], segment: IndexSegment): number[] {
   return filterRows(rowIndexes, segment.columns.statuses, (status) => status === 'active');
 }
@@ -39,9 +44,9 @@ export function listMatchingRows(
   filter: QuestionFilter,
   isAnswered: AnsweredPredicate = () => false,
 ): number[] {
-  const { topicIds = [], boardIds = [], minYear, maxYear, level } = filter;
-  const { topicId, columns } = segment;
-  if (topicIds.length > 0 && !topicIds.includes(topicId)) return [];
+  if (!isSelectedTopic(segment, filter)) return [];
+  const { boardIds = [], minYear, maxYear, level } = filter;
+  const { columns } = segment;
 
   let rowIndexes = ALL_ROW_INDEXES.slice(0, columns.statuses.codes.length);
   if (boardIds.length > 0) {
@@ -59,15 +64,40 @@ export function listMatchingRows(
   );
 }
 
+/** Counts rows from the segment's subtotals. An absent `status` matches every status. */
+export function sumSubtotals(
+  { columns }: IndexSegment,
+  { boardIds = [], level }: Pick<QuestionFilter, 'boardIds' | 'level'>,
+  status?: QuestionStatus,
+): number {
+  const boardMatches = columns.boardIds.values.map(
+    (id) => boardIds.length === 0 || boardIds.includes(id),
+  );
+  let total = 0;
+  for (const subtotal of columns.subtotals) {
+    if (level && subtotal.level !== level) continue;
+    if (status && subtotal.status !== status) continue;
+    subtotal.rowCounts.forEach((rowCount, boardIndex) => {
+      if (boardMatches[boardIndex]) total += rowCount;
+    });
+  }
+  return total;
+}
+
 export function countQuestions(
   index: QuestionIndex,
   filter: QuestionFilter,
   isAnswered: AnsweredPredicate,
 ): number {
-  return index.reduce(
-    (total, segment) => total + listMatchingRows(segment, filter, isAnswered).length,
-    0,
-  );
+  const needsRowScan = Boolean(filter.minYear || filter.maxYear || filter.isUnansweredOnly);
+  return index
+    .filter((segment) => isSelectedTopic(segment, filter))
+    .map((segment) =>
+      needsRowScan
+        ? listMatchingRows(segment, filter, isAnswered).length
+        : sumSubtotals(segment, filter),
+    )
+    .reduce((total, rowCount) => total + rowCount, 0);
 }
 
 function listDistinctValues<Value>(columns: IndexColumn<Value>[]): Value[] {

@@ -32,29 +32,14 @@ export function getColumnValue<Value>(column: IndexColumn<Value>, rowIndex: numb
   return getCell(column.values, column.codes.charCodeAt(rowIndex) - FIRST_COLUMN_CODE);
 }
 
-function findRowsWithValue<Value>({ values, codes }: IndexColumn<Value>, value: Value): number[] {
-  const code = String.fromCharCode(FIRST_COLUMN_CODE + values.indexOf(value));
-  const rowIndexes: number[] = [];
-  for (let index = codes.indexOf(code); index !== -1; index = codes.indexOf(code, index + 1)) {
-    rowIndexes.push(index);
-  }
-  return rowIndexes;
-}
-
-/** Keeps the rows whose value matches. `isMatch` is called per distinct value, not per row. */
+/** Keeps the rows whose value matches. `isMatch` runs once per distinct value, not once per row. */
 export function filterRows<Value>(
   rowIndexes: number[],
-  column: IndexColumn<Value>,
+  { values, codes }: IndexColumn<Value>,
   isMatch: (value: Value) => boolean,
 ): number[] {
-  const { values, codes } = column;
-  const matchingValues = values.filter(isMatch);
-  if (matchingValues.length === values.length) return rowIndexes;
-  // For the usual filter, one board or one level, a native search is 3 times faster than a scan.
-  if (matchingValues.length === 1 && rowIndexes.length === codes.length) {
-    return findRowsWithValue(column, getCell(matchingValues, 0));
-  }
   const valueMatches = values.map(isMatch);
+  if (!valueMatches.includes(false)) return rowIndexes;
   return rowIndexes.filter(
     (rowIndex) => valueMatches[codes.charCodeAt(rowIndex) - FIRST_COLUMN_CODE],
   );

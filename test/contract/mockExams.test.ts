@@ -32,6 +32,19 @@ describeContract('mock exams', (contractTest) => {
     expect((await api.sync.getSyncPage()).mockExams).toEqual([exam]);
   });
 
+  it('merges running copies that each answer one question', async ({ api, exam }) => {
+    const copies = exam.questions.map(({ id }) => ({
+      ...exam,
+      answers: { [id]: buildMockAnswer('B') },
+      answerEditTimes: { [id]: LATER_TIME },
+    }));
+
+    await Promise.all(copies.map((copy) => api.sync.putMockExam(copy)));
+
+    const [mergedExam] = (await api.sync.getSyncPage()).mockExams;
+    expect(Object.keys(mergedExam?.answers ?? {})).toHaveLength(5);
+  });
+
   it('stores the same attempts that a device derives', async ({ api, exam }) => {
     const submission = buildSubmission(exam, 3);
 

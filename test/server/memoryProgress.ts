@@ -1,7 +1,7 @@
 import {
   buildNoteId,
   listMockAttempts,
-  shouldReplaceMockExam,
+  resolveMockExamConflict,
   type AttemptBatchResult,
   type AttemptUpload,
   type MockExam,
@@ -27,13 +27,12 @@ function assertPathId(pathId: string, expectedId: string): void {
   }
 }
 
-function saveMockExam({ attempts, mockExams }: UserRecords, exam: MockExam): MockExam {
-  const storedExam = mockExams.findRow(exam.id);
-  if (storedExam) {
-    const isRetry = JSON.stringify(storedExam) === JSON.stringify(exam);
-    if (isRetry || !shouldReplaceMockExam(storedExam, exam)) return storedExam;
-    listMockAttempts(storedExam).forEach(({ id }) => attempts.deleteRow(id));
-  }
+function saveMockExam({ attempts, mockExams }: UserRecords, incomingExam: MockExam): MockExam {
+  const storedExam = mockExams.findRow(incomingExam.id);
+  const exam = storedExam ? resolveMockExamConflict(storedExam, incomingExam) : incomingExam;
+  if (JSON.stringify(exam) === JSON.stringify(storedExam)) return exam;
+
+  if (storedExam) listMockAttempts(storedExam).forEach(({ id }) => attempts.deleteRow(id));
   listMockAttempts(exam).forEach(attempts.saveRow);
   mockExams.saveRow(exam);
   return exam;

@@ -5,7 +5,7 @@ import { MockExamSchema } from '@certame/contract/schemas';
 
 import { HttpError } from '../http/httpError';
 
-// Four times a fully answered exam of 120 questions, and small enough to fit in one sync page.
+// Three times a fully answered exam of 120 questions, and small enough to fit in one sync page.
 const MAX_MOCK_EXAM_BYTES = 150_000;
 
 /** Removes the unknown fields of `body`, and checks the rules that the schema cannot express. */

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { listMockAttempts, shouldReplaceMockExam, type MockExam } from '@certame/contract';
+import { listMockAttempts, resolveMockExamConflict, type MockExam } from '@certame/contract';
 
 import { lockProfile } from '../account/profiles';
 import type { Database } from '../database/createDatabase';
@@ -45,20 +45,19 @@ async function deleteMockAttempts(transaction: Database, userId: string, exam: M
     .execute();
 }
 
-/** Stores `exam` with its attempts unless the stored copy prevails, and returns the copy kept. */
+/** Resolves `incomingExam` against the stored copy, and stores the result with its attempts. */
 export function saveMockExam(
   database: Database,
   userId: string,
-  exam: MockExam,
+  incomingExam: MockExam,
 ): Promise<MockExam> {
   return database.transaction().execute(async (transaction) => {
     await lockProfile(transaction, userId);
-    const storedExam = await findMockExam(transaction, userId, exam.id);
-    if (storedExam) {
-      const isRetry = isDeepStrictEqual(storedExam, exam);
-      if (isRetry || !shouldReplaceMockExam(storedExam, exam)) return storedExam;
-      await deleteMockAttempts(transaction, userId, storedExam);
-    }
+    const storedExam = await findMockExam(transaction, userId, incomingExam.id);
+    const exam = storedExam ? resolveMockExamConflict(storedExam, incomingExam) : incomingExam;
+    if (isDeepStrictEqual(exam, storedExam)) return exam;
+
+    if (storedExam) await deleteMockAttempts(transaction, userId, storedExam);
     await upsertMockExam(transaction, userId, exam);
     await saveAttempts(transaction, userId, listMockAttempts(exam));
     return exam;

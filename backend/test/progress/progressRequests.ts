@@ -74,6 +74,8 @@ export function buildExamUpload(overrides: Partial<MockExam>): MockExam {
     answers: { q1: ANSWER },
     secondsByQuestionId: { q1: 30 },
     marked: [],
+    answerEditTimes: { q1: PAST_TIME },
+    markEditTimes: {},
     state: 'submitted',
     startedAt: PAST_TIME,
     editedAt: PAST_TIME,

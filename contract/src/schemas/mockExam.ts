@@ -32,6 +32,10 @@ export const MockExamSchema = Type.Object({
   answers: Type.Record(IdSchema, AnswerSchema, PER_QUESTION_RECORD),
   secondsByQuestionId: Type.Record(IdSchema, AttemptSecondsSchema, PER_QUESTION_RECORD),
   marked: Type.Array(IdSchema, { maxItems: MAX_MOCK_QUESTION_COUNT }),
+  /** By question id, when its answer was last selected or cleared. */
+  answerEditTimes: Type.Record(IdSchema, TimestampSchema, PER_QUESTION_RECORD),
+  /** By question id, when it was last marked or unmarked. */
+  markEditTimes: Type.Record(IdSchema, TimestampSchema, PER_QUESTION_RECORD),
   state: Type.Enum(['running', 'submitted']),
   startedAt: TimestampSchema,
   /** The last change to `answers`. Viewing, marking and submitting leave it unchanged. */

@@ -115,7 +115,7 @@ export async function openMockExamRepository(
       await submitExpiredExams();
     },
     toggleMark: (examId, questionId) =>
-      editRunningExam(examId, (exam) => toggleExamMark(exam, questionId)),
+      editRunningExam(examId, (exam) => toggleExamMark(exam, questionId, clock.getNow())),
     setCurrentIndex: index.setCurrentIndex,
     saveSeconds: (examId, questionId, seconds) =>
       editRunningExam(examId, (exam) => setExamSeconds(exam, questionId, seconds)),

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { listMockAttempts, type MockExam } from '@certame/contract';
+import { listMockAttempts, resolveMockExamConflict, type MockExam } from '@certame/contract';
 
-import { shouldKeepRunning } from '../../domain/mockExam/submission';
 import { ignoreError } from '../../lib/appError';
 import type { StudyDependencies } from '../repositoryDependencies';
 import { openSyncedRecords } from '../sync/syncedRecords';
@@ -52,7 +51,8 @@ export async function openMockExamStore(
     storage: storage.createScope('mockExams'),
     async sendRecord(exam) {
       const serverExam = await api.sync.putMockExam(exam);
-      return shouldKeepRunning(exam, serverExam) ? exam : serverExam;
+      // A running exam continues if a device with a fast clock auto-submitted older answers.
+      return exam.state === 'running' ? resolveMockExamConflict(exam, serverExam) : serverExam;
     },
     async onBeforeWrite(exam) {
       if (exam.state === 'running') await index.addExam(exam.id);

@@ -26,6 +26,15 @@ async function startWithSharedExam(questionCount = 10) {
   return { ...fixture, phone, tablet, examId, finishExam };
 }
 
+function selectOptionA(device: TestDevice, examId: string, questionId: string): Promise<void> {
+  const question = buildQuestion({ id: questionId });
+  return device.getUserData().mockExams.selectAnswer(examId, question, 'A');
+}
+
+function countRunningAnswers(device: TestDevice): number {
+  return Object.keys(getRunningExam(device)?.exam.answers ?? {}).length;
+}
+
 describe('an exam on two devices', () => {
   it('can be continued offline on the second device', async () => {
     const { tablet, disconnectDevice } = await startWithSharedExam();
@@ -36,6 +45,57 @@ describe('an exam on two devices', () => {
       .content.loadQuestion(buildQuestion({ id: 'crase-10' }));
 
     expect(question?.stem).toBe('Enunciado 10 de crase.');
+  });
+
+  it.each(['phone', 'tablet'] as const)(
+    'keeps 50 offline answers and a later one from the other device when the %s syncs first',
+    async (firstDeviceName) => {
+      const fixture = await startWithSharedExam(60);
+      const { phone, tablet, examId } = fixture;
+      await selectOptions(phone, examId, 'A'.repeat(50));
+      tablet.services.clock.advanceTime({ minutes: 30 });
+      await selectOptionA(tablet, examId, 'crase-60');
+
+      await syncDevices(fixture[firstDeviceName], phone, tablet, phone);
+
+      expect([phone, tablet].map(countRunningAnswers)).toEqual([51, 51]);
+    },
+  );
+
+  it('does not restore a cleared answer from an outdated copy', async () => {
+    const { phone, tablet, examId } = await startWithSharedExam();
+    await selectOptions(phone, examId, 'A');
+    await syncDevices(phone, tablet);
+    const question = buildQuestion({ id: 'crase-1' });
+    await phone.getUserData().mockExams.selectAnswer(examId, question, null);
+    await tablet.getUserData().mockExams.saveSeconds(examId, 'crase-1', 10);
+
+    await syncDevices(phone, tablet, phone);
+
+    expect([phone, tablet].map(countRunningAnswers)).toEqual([0, 0]);
+  });
+
+  it('keeps the marks of both devices', async () => {
+    const { phone, tablet, examId } = await startWithSharedExam();
+    await phone.getUserData().mockExams.toggleMark(examId, 'crase-1');
+    await tablet.getUserData().mockExams.toggleMark(examId, 'crase-2');
+
+    await syncDevices(phone, tablet, phone);
+
+    expect(getRunningExam(phone)?.exam.marked).toEqual(['crase-1', 'crase-2']);
+  });
+
+  it('adds the synced answers to an automatic submission that lacked them', async () => {
+    const { phone, tablet, examId } = await startWithSharedExam();
+    await selectOptions(phone, examId, 'AAA');
+    await syncDevices(phone);
+    tablet.services.clock.advanceTime({ minutes: 30 });
+    await selectOptionA(tablet, examId, 'crase-10');
+    tablet.services.clock.advanceTime({ hours: 1 });
+
+    await syncDevices(tablet);
+
+    expect((await loadResults(tablet, examId))?.correctCount).toBe(4);
   });
 
   it('takes the submission that is synced first', async () => {

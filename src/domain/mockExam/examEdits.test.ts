@@ -26,7 +26,7 @@ describe('toggleExamMark', () => {
   it('removes an existing mark', () => {
     const exam = buildMockExam({ marked: ['crase-1', 'crase-2'] });
 
-    expect(toggleExamMark(exam, 'crase-1').marked).toEqual(['crase-2']);
+    expect(toggleExamMark(exam, 'crase-1', NOW).marked).toEqual(['crase-2']);
   });
 });
 

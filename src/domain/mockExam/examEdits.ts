@@ -27,6 +27,8 @@ export function createMockExam(
     answers: {},
     secondsByQuestionId: {},
     marked: [],
+    answerEditTimes: {},
+    markEditTimes: {},
     state: 'running',
     startedAt: now.toISOString(),
     editedAt: now.toISOString(),
@@ -45,18 +47,21 @@ export function setExamAnswer(
 ): MockExam {
   const { [questionId]: previousAnswer, ...otherAnswers } = exam.answers;
   if (previousAnswer?.chosen === answer?.chosen) return exam;
+  const editedAt = getEditTimestamp(now, exam.editedAt);
   return {
     ...exam,
     answers: answer ? { ...otherAnswers, [questionId]: answer } : otherAnswers,
-    editedAt: getEditTimestamp(now, exam.editedAt),
+    answerEditTimes: { ...exam.answerEditTimes, [questionId]: editedAt },
+    editedAt,
   };
 }
 
-export function toggleExamMark(exam: MockExam, questionId: string): MockExam {
+export function toggleExamMark(exam: MockExam, questionId: string, now: Date): MockExam {
   const marked = exam.marked.includes(questionId)
     ? exam.marked.filter((markedId) => markedId !== questionId)
     : [...exam.marked, questionId];
-  return { ...exam, marked };
+  const editTime = getEditTimestamp(now, exam.markEditTimes[questionId]);
+  return { ...exam, marked, markEditTimes: { ...exam.markEditTimes, [questionId]: editTime } };
 }
 
 /** `seconds` is the total over all visits to the question. */

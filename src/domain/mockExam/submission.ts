@@ -19,15 +19,3 @@ export function buildSubmission(
     score: computeMockResults(exam, updates).correctCount,
   };
 }
-
-/**
- * True when another device, such as one with a fast clock, auto-submitted older answers than those
- * of `localExam`. The local exam then continues, and its submission replaces the automatic one.
- */
-export function shouldKeepRunning(localExam: MockExam, serverExam: MockExam): boolean {
-  return (
-    localExam.state === 'running' &&
-    serverExam.isAutoSubmitted &&
-    Date.parse(localExam.editedAt) > Date.parse(serverExam.editedAt)
-  );
-}

@@ -1,5 +1,6 @@
 import type { TextFormat } from '@certame/contract';
 
+import { preventCurrencyBreaks } from '../../domain/richText/preventCurrencyBreaks';
 import { useReadingTextStyle } from '../../hooks/useSettings';
 import { MarkdownView } from '../richText/MarkdownView';
 import { Typography, type TypographyProps } from '../ui/Typography';
@@ -15,7 +16,7 @@ export function QuestionText({ text, format, style, ...typographyProps }: Props)
   if (format === 'markdown') return <MarkdownView text={text} />;
   return (
     <Typography style={[{ fontSize, lineHeight }, style]} {...typographyProps}>
-      {text}
+      {preventCurrencyBreaks(text)}
     </Typography>
   );
 }

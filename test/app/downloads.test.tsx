@@ -59,6 +59,18 @@ describe('offline practice', () => {
     expect(await screen.findByText('Enunciado 1 de crase.')).toBeOnTheScreen();
   });
 
+  it('grades an answer in a downloaded subject while every request hangs', async () => {
+    const app = await startApp();
+    await downloadSubject();
+    app.server.injectFault({ type: 'hang' });
+
+    await app.launchApp();
+    await startPractice();
+    await answerCorrectly();
+
+    expect(screen.getByText('Você acertou!')).toBeOnTheScreen();
+  });
+
   it('shows the badge of a question that the operator annulled after "sync now"', async () => {
     const app = await startApp({ questions: buildQuestions(1) });
     await downloadSubject();
@@ -204,8 +216,10 @@ describe('Downloads screen', () => {
     expect(await screen.findByText(/^A atualização falhou/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Questões: 3')).toBeOnTheScreen();
   });
+});
 
-  it('lists a rejected answer with the reason', async () => {
+describe('a rejected answer', () => {
+  async function openRejectionFromHome() {
     const { server } = await startApp();
     server.injectFault({
       type: 'apiError',
@@ -213,12 +227,23 @@ describe('Downloads screen', () => {
       route: 'POST /attempts/batch',
     });
     await answerOneQuestion();
-    await openDownloads();
+    await pressButton('Sincronização: Envio recusado');
+  }
 
-    await pressButton('Sincronizar agora');
+  it('is listed with the reason', async () => {
+    await openRejectionFromHome();
 
     expect(
       await screen.findByText('Respostas (1): Esta questão não está mais disponível.'),
     ).toBeOnTheScreen();
+  });
+
+  it('leaves the sync indicator once it is dismissed', async () => {
+    await openRejectionFromHome();
+
+    await pressButton('Entendi');
+    await pressButton('Voltar');
+
+    expect(await waitUntilSynced()).toBeOnTheScreen();
   });
 });

@@ -5,6 +5,7 @@ import { buildQuestion, buildQuestions } from '../builders/contentBuilders';
 import { createAppFixture, startApp, type AppFixture } from './support/appFixture';
 import { pressButton, pressRadio, selectDropdownItem } from './support/interactions';
 import { answerCorrectly } from './support/playerSteps';
+import { recordAnswers } from './support/studySteps';
 import { openFilters, startPractice } from './support/subjectSteps';
 
 const QUESTIONS = [
@@ -232,5 +233,42 @@ describe('without a download', () => {
 
     await screen.findByLabelText('Bancas: Todas as bancas');
     expect(countFetchedIndexChunks(app)).toBe(21);
+  });
+});
+
+describe('a topic started without the filters screen', () => {
+  /** Five wrong answers make Crase a focus topic. The profile's level starts at `crase-6`. */
+  async function startFocusTopic(levelQuestionCount: number, savedFilters: PracticeFilters) {
+    const answeredQuestions = buildQuestions(5, { level: 'middle' });
+    const app = await createAppFixture({
+      profile: { level: 'higher' },
+      questions: [
+        ...answeredQuestions,
+        ...buildQuestions(10, { level: 'middle', firstNumber: 101 }),
+        ...buildQuestions(levelQuestionCount, { level: 'higher', firstNumber: 6 }),
+      ],
+    });
+    await app.device.getUserData().preferences.savePracticeFilters('portugues', savedFilters);
+    await recordAnswers(app.device, answeredQuestions, 'B');
+    await app.launchApp();
+    await pressButton('Praticar Crase');
+  }
+
+  it('takes only the session size from the saved filters', async () => {
+    await startFocusTopic(10, { questionCount: 10, boardIds: ['ipe'] });
+
+    expect(await screen.findByText('Questão 1 de 10')).toBeOnTheScreen();
+  });
+
+  it('keeps to the profile level when that level fills the session', async () => {
+    await startFocusTopic(10, { questionCount: 10 });
+
+    expect(await screen.findByText('Enunciado 6 de crase.')).toBeOnTheScreen();
+  });
+
+  it('takes every level when the profile level has too few questions', async () => {
+    await startFocusTopic(2, { questionCount: 10 });
+
+    expect(await screen.findByText('Questão 1 de 10')).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildGuide, buildQuestions } from '../builders/contentBuilders';
+import type { Fault } from '../server/faultInjector';
 import { createAppFixture, startApp } from './support/appFixture';
 import { fillInput, openTab, pressButton, waitForTextRemoval } from './support/interactions';
 import { answerCorrectly, answerQuestion } from './support/playerSteps';
+import { refreshScreen } from './support/studySteps';
 import { openTopics, startPractice } from './support/subjectSteps';
-import type { Fault } from '../server/faultInjector';
 
 async function searchSubjects(text: string) {
   await openTab('Matérias');
@@ -27,7 +27,7 @@ async function openSubjectsWithoutCatalog(fault: Fault) {
   const injectedFault = app.server.injectFault({ ...fault, route: 'GET /subjects' });
   await app.launchApp();
   await openTab('Matérias');
-  return injectedFault;
+  return { server: app.server, fault: injectedFault };
 }
 
 describe('subject list', () => {
@@ -46,7 +46,7 @@ describe('subject list', () => {
     server.content.publishSubject({ id: 'etica', name: 'Ética', topicNames: {} });
     server.content.publishQuestions(buildQuestions(2, { subjectId: 'etica', topicId: 'conduta' }));
 
-    act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+    refreshScreen();
 
     expect(await screen.findByText('Ética')).toBeOnTheScreen();
   });
@@ -60,7 +60,7 @@ describe('subject list', () => {
   });
 
   it('shows a loading state until the first catalog arrives', async () => {
-    const fault = await openSubjectsWithoutCatalog({ type: 'holdResponse' });
+    const { fault } = await openSubjectsWithoutCatalog({ type: 'holdResponse' });
     await screen.findByText('Buscando as matérias…');
 
     fault.removeFault();
@@ -74,8 +74,22 @@ describe('subject list', () => {
     expect(await screen.findByText(/^Conecte-se uma vez/)).toBeOnTheScreen();
   });
 
+  it('shows the loading state during a retry after a connection failure', async () => {
+    const { server, fault } = await openSubjectsWithoutCatalog({ type: 'unreachable' });
+    await screen.findByText(/^Conecte-se uma vez/);
+    fault.removeFault();
+    server.injectFault({ type: 'hang' });
+
+    await pressButton('Tentar de novo');
+
+    expect(await screen.findByText('Buscando as matérias…')).toBeOnTheScreen();
+  });
+
   it('loads the catalog on a retry after a server error', async () => {
-    const fault = await openSubjectsWithoutCatalog({ type: 'apiError', code: 'internal_error' });
+    const { fault } = await openSubjectsWithoutCatalog({
+      type: 'apiError',
+      code: 'internal_error',
+    });
     await screen.findByText(/^Tivemos um problema do nosso lado/);
     fault.removeFault();
 

@@ -1,9 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { SESSION_SIZES } from '../../domain/content/practiceFilters';
 import type { PracticeFilterForm } from '../../hooks/practice/usePracticeFilters';
 import { GAP } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/usePalette';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChoiceChips } from '../ui/ChoiceChips';
@@ -19,7 +19,6 @@ const SESSION_SIZE_CHOICES = SESSION_SIZES.map((size) => ({ value: size, label: 
 /** The fields below the topics, which depend on the index of the selected topics. */
 export function PracticeFilterFields({ form }: { form: PracticeFilterForm }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { matches, failedQuery, updateFilters } = form;
 
   if (failedQuery) {
@@ -80,6 +79,6 @@ export function PracticeFilterFields({ form }: { form: PracticeFilterForm }) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   toggleCard: { paddingVertical: GAP.xs },
-}));
+});

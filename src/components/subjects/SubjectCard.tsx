@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { Subject } from '@certame/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { getSubjectStatistics } from '../../domain/progress/accuracy';
 import { useProgressSummary } from '../../hooks/progress/useProgressSummary';
 import { GAP } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/usePalette';
 import { AccuracyRing } from '../accuracy/AccuracyRing';
 import { DownloadToggle } from '../downloads/DownloadToggle';
 import { Card } from '../ui/Card';
@@ -17,7 +17,6 @@ type Props = { subject: Subject; onRemoveDownload: () => void };
 
 export function SubjectCard({ subject, onRemoveDownload }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { accuracy } = getSubjectStatistics(useProgressSummary(), subject.id);
   const questionCountText = t('common.questionCount', { count: subject.questionCount });
@@ -38,6 +37,6 @@ export function SubjectCard({ subject, onRemoveDownload }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   card: { paddingBottom: GAP.xs },
-}));
+});

@@ -12,24 +12,34 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
-const APPEARANCE_BY_STATUS: Record<SyncState['status'], { icon: IconName; tone: Tone }> = {
+type IndicatorStatus = SyncState['status'] | 'rejected';
+
+const APPEARANCE_BY_STATUS: Record<IndicatorStatus, { icon: IconName; tone: Tone }> = {
   idle: { icon: 'synced', tone: 'success' },
   syncing: { icon: 'sync', tone: 'action' },
   offline: { icon: 'offline', tone: 'warning' },
   error: { icon: 'syncError', tone: 'danger' },
+  rejected: { icon: 'syncError', tone: 'warning' },
 };
 const UNSENT_APPEARANCE = { icon: 'unsent', tone: 'action' } as const;
+
+function getIndicatorStatus({ status, rejections }: SyncState): IndicatorStatus {
+  return status === 'idle' && rejections.length > 0 ? 'rejected' : status;
+}
 
 /** The sync status and the number of unsent answers. It opens Downloads, which has the details. */
 export function SyncIndicator() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, unsentAnswerCount, unsentItemCount } = useSyncState();
+  const syncState = useSyncState();
+  const { unsentAnswerCount, unsentItemCount } = syncState;
+  const status = getIndicatorStatus(syncState);
   const isUploadScheduled = status === 'idle' && unsentItemCount > 0;
   const { icon, tone } = isUploadScheduled ? UNSENT_APPEARANCE : APPEARANCE_BY_STATUS[status];
   const lines: string[] = [t(`downloads.sync.status.${status}`)];
-  if (unsentAnswerCount > 0)
+  if (unsentAnswerCount > 0) {
     lines.push(t('downloads.sync.unsentBadge', { total: unsentAnswerCount }));
+  }
 
   return (
     <Touchable

@@ -8,7 +8,7 @@ import { MAX_REPORT_REASON_LENGTH } from '@certame/contract';
 
 import { useUserData } from '../../store/appContext';
 import { showToast } from '../../store/toastStore';
-import { useSyncState } from '../sync/useSync';
+import { useIsOffline } from '../sync/useIsOffline';
 import { useLeaveConfirmation } from '../useLeaveConfirmation';
 
 export const REPORT_REASONS = [
@@ -35,7 +35,7 @@ const REPORT_FORM_SCHEMA = object({
 export function useReportForm(questionId: string) {
   const { t } = useTranslation();
   const { reports } = useUserData();
-  const isOffline = useSyncState().status === 'offline';
+  const isOffline = useIsOffline();
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(REPORT_FORM_SCHEMA),
     defaultValues: { details: '' },

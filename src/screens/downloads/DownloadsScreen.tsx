@@ -39,10 +39,10 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>) {
         header={
           <>
             <SyncNotice />
+            <RejectionNotice />
             <DownloadTotals downloads={Object.values(downloads)} />
           </>
         }
-        footer={<RejectionNotice />}
         emptyState={
           <EmptyState
             icon="download"

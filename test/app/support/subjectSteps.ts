@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from './interactions';
+import { openTab, pressButton, setSwitch } from './interactions';
 
 // Every step starts on a screen that shows the tabs, and acts on the fixture's subject.
 
 export async function setDownloadSwitch(isOn: boolean): Promise<void> {
   await openTab('Matérias');
-  fireEvent(await screen.findByLabelText('Baixar Língua Portuguesa'), 'valueChange', isOn);
+  await setSwitch('Baixar Língua Portuguesa', isOn);
 }
 
 export async function downloadSubject(): Promise<void> {

@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 
 import { DEFAULT_DAILY_GOAL, type Profile, type ProfileEdit } from '@certame/contract';
 
+import { parseEmailAddress } from '../auth/parseEmailAddress';
 import type { Database, Tables } from '../database/createDatabase';
 import { HttpError } from '../http/httpError';
 import { clampEditTime } from '../progress/clampEditTime';
@@ -24,7 +25,7 @@ function selectProfile(database: Database, userId: string) {
 }
 
 export function buildDeletedAccountError(): HttpError {
-  return new HttpError('unauthorized', 'The account was deleted');
+  return new HttpError('account_deleted', 'The account was deleted');
 }
 
 export async function getProfile(database: Database, userId: string): Promise<Profile> {
@@ -32,6 +33,15 @@ export async function getProfile(database: Database, userId: string): Promise<Pr
     buildDeletedAccountError,
   );
   return convertProfileRow(row);
+}
+
+export async function getUserIdByEmail(database: Database, email: string): Promise<string> {
+  const row = await database
+    .selectFrom('profiles')
+    .select('id')
+    .where('email', '=', parseEmailAddress(email))
+    .executeTakeFirstOrThrow(() => new Error(`No account has the email ${email}`));
+  return row.id;
 }
 
 /** Returns the profile, and blocks the user's other writes until `transaction` ends. */

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import type { CommandContext } from './commandContext';
+import { registerAccountCommands } from './commands/accountCommands';
 import { registerGuideCommands } from './commands/guideCommands';
 import { registerPremiumCommands } from './commands/premiumCommands';
 import { registerQuestionCommands } from './commands/questionCommands';
@@ -18,5 +19,6 @@ export function createProgram(context: CommandContext): Command {
   registerGuideCommands(program, context);
   registerReportCommands(program, context);
   registerPremiumCommands(program, context);
+  registerAccountCommands(program, context);
   return program;
 }

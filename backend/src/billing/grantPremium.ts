@@ -1,4 +1,4 @@
-import { parseEmailAddress } from '../auth/parseEmailAddress';
+import { getUserIdByEmail } from '../account/profiles';
 import type { Database } from '../database/createDatabase';
 
 const DAY_DURATION_MS = 24 * 60 * 60 * 1000;
@@ -9,17 +9,11 @@ export async function grantPremium(
   email: string,
   dayCount: number,
 ): Promise<Date> {
-  const profile = await database
-    .selectFrom('profiles')
-    .select('id')
-    .where('email', '=', parseEmailAddress(email))
-    .executeTakeFirst();
-  if (!profile) throw new Error(`No account has the email ${email}; the user must sign in first`);
-
+  const userId = await getUserIdByEmail(database, email);
   const expiresAt = new Date(Date.now() + dayCount * DAY_DURATION_MS);
   await database
     .insertInto('premium_grants')
-    .values({ user_id: profile.id, expires_at: expiresAt })
+    .values({ user_id: userId, expires_at: expiresAt })
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ expires_at: expiresAt }))
     .execute();
   return expiresAt;

@@ -14,8 +14,9 @@ export async function redeemReceipt(
   if (!verifier) throw new HttpError('store_not_configured', `store ${store} is not configured`);
 
   const verification = await verifier.verifyReceipt(token);
-  if (verification.status === 'invalid')
+  if (verification.status === 'invalid') {
     throw new HttpError('invalid_receipt', verification.reason);
+  }
   if (verification.status === 'unknown') {
     log.warn({ store, reason: verification.reason }, 'Receipt verification failed');
     throw new HttpError('store_unavailable', `store ${store} gave no usable response`);

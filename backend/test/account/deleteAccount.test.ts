@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
-import type { ContentTables } from '../../src/database/tables/contentTables';
+import type { Tables } from '../../src/database/createDatabase';
 import {
   FUTURE_TIME,
   postAttempts,
@@ -14,11 +14,12 @@ import { startTestServer, type TestServer, type TestUser } from '../support/test
 
 // Every other table counts as user data, so a new table fails these tests until it is listed here
 // or `createUserWithRecords` fills it and the deletion empties it.
-const TABLES_WITHOUT_USER_DATA: (keyof ContentTables | `kysely_${string}`)[] = [
+const TABLES_WITHOUT_USER_DATA: (keyof Tables | `kysely_${string}`)[] = [
   'boards',
   'catalog',
   'chunks',
   'content_state',
+  'deleted_account_tokens',
   'guides',
   'kysely_migration',
   'kysely_migration_lock',

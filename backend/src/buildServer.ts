@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
@@ -13,16 +12,20 @@ import type { SignInDependencies } from './auth/signInDependencies';
 import { entitlementRoutes } from './billing/entitlementRoutes';
 import type { ReceiptVerifiers } from './billing/receiptVerifier';
 import { contentRoutes } from './content/contentRoutes';
+import { addSecurityHeaders } from './http/addSecurityHeaders';
 import { compileValidator } from './http/compileValidator';
 import { handleClientError, handleError, handleUnknownRoute } from './http/errorHandlers';
 import { healthRoutes } from './http/healthRoutes';
 import { buildLoggerOptions, type LoggerSettings } from './http/loggerOptions';
 import { OPEN_API_OPTIONS } from './http/openApiOptions';
 import { requireJsonBodies } from './http/requireJsonBodies';
+import { SingleLineLogController } from './http/singleLineLogController';
 import { legalRoutes } from './legal/legalRoutes';
 import { progressRoutes } from './progress/progressRoutes';
 
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
+/** On a sync page, the default level of 6 takes twice as long to save 5% more. */
+const GZIP_LEVEL = 3;
 
 export type ServerDependencies = SignInDependencies & {
   receiptVerifiers: ReceiptVerifiers;
@@ -50,6 +53,7 @@ function registerRoutes(server: FastifyInstance, dependencies: ServerDependencie
 export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   const server = fastify({
     logger: buildLoggerOptions(dependencies.logger),
+    logController: new SingleLineLogController(),
     trustProxy: dependencies.trustProxy,
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -62,9 +66,13 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   requireJsonBodies(server);
+  addSecurityHeaders(server);
 
-  server.register(helmet);
-  server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   server.register(swagger, OPEN_API_OPTIONS);
   registerRoutes(server, dependencies);
   scheduleSignInCleanup(server, dependencies.database);

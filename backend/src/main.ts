@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 
 import { generateSignInCode } from './auth/generateSignInCode';
 import { createSmtpMailer } from './auth/mailer';
@@ -6,10 +7,13 @@ import { createReceiptVerifiers } from './billing/createReceiptVerifiers';
 import { buildServer } from './buildServer';
 import { readConfiguration } from './configuration';
 import { listPendingMigrations } from './database/applyMigrations';
-import { createDatabase, type Database } from './database/createDatabase';
+import { createApiDatabase } from './database/createApiDatabase';
+import type { Database } from './database/createDatabase';
 import { exitWithError } from './exitWithError';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
+/** Log lines are written 4 kB at a time, at least once a second, and at exit. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 4_096, periodicFlush: 1_000 };
 
 async function requireMigratedDatabase(database: Database): Promise<void> {
   const pendingNames = await listPendingMigrations(database).catch((error: unknown) => {
@@ -23,7 +27,7 @@ async function requireMigratedDatabase(database: Database): Promise<void> {
 async function main(): Promise<void> {
   const configuration = readConfiguration(process.env);
   const receiptVerifiers = createReceiptVerifiers(process.env);
-  const database = createDatabase(configuration.databaseUrl);
+  const database = createApiDatabase(configuration.databaseUrl);
   await requireMigratedDatabase(database);
 
   const server = buildServer({
@@ -34,7 +38,7 @@ async function main(): Promise<void> {
     receiptVerifiers,
     operator: configuration.operator,
     trustProxy: configuration.trustProxy,
-    logger: { level: 'info' },
+    logger: { level: 'info', stream: pino.destination(LOG_BUFFER_OPTIONS) },
   });
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {

@@ -1,8 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { buildDeletedAccountError } from '../account/profiles';
 import type { Database } from '../database/createDatabase';
 import { HttpError } from '../http/httpError';
-import { authenticateToken } from './sessionTokens';
+import { createTokenAuthenticator, isDeletedAccountToken } from './sessionTokens';
 
 export function readBearerToken(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
@@ -12,13 +13,16 @@ export function readBearerToken(request: FastifyRequest): string {
 
 /** Protects every route of `scope`, and sets `request.userId` for its handlers. */
 export function requireBearerToken(scope: FastifyInstance, database: Database): void {
+  const authenticateToken = createTokenAuthenticator(database);
   scope.decorateRequest('userId', '');
 
   // preParsing runs before the body is read but after every onRequest hook, so a 401 carries the
   // headers of plugins that are registered later.
   scope.addHook('preParsing', async (request) => {
-    const userId = await authenticateToken(database, readBearerToken(request));
+    const token = readBearerToken(request);
+    const userId = await authenticateToken(token);
     if (!userId) {
+      if (await isDeletedAccountToken(database, token)) throw buildDeletedAccountError();
       throw new HttpError('unauthorized', 'The bearer token is unknown, revoked or expired');
     }
     request.userId = userId;

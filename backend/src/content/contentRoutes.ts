@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from 'node:zlib';
+
 import {
   CatalogSchema,
   ChunkBatchSchema,
@@ -18,6 +20,18 @@ import { searchQuestions } from './search/searchQuestions';
 
 const NotModifiedSchema = Type.Null({ description: 'If-None-Match has the current ETag' });
 
+/** A stored document is sent as it is, whatever its size, or inflated for a client without gzip. */
+const DOCUMENT_COMPRESSION = { inflateIfDeflated: true, threshold: 0, syncThreshold: Infinity };
+
+/**
+ * Chunks are mostly the base64 of compressed data, which has no repeated strings. `Z_RLE` does not
+ * search for any, and still saves the quarter that base64 adds.
+ */
+const CHUNK_COMPRESSION = {
+  zlibOptions: { strategy: zlibConstants.Z_RLE, chunkSize: 65_536 },
+  syncThreshold: 65_536,
+};
+
 function sendDocument(reply: FastifyReply, { etag, body }: ConditionalDocument): FastifyReply {
   reply.header('etag', etag).header('cache-control', 'private, no-cache');
   return body === null ? reply.status(304).send() : reply.type('application/json').send(body);
@@ -27,6 +41,7 @@ export const contentRoutes: RoutePlugin = (server, { database }) => {
   server.get(
     '/subjects',
     {
+      compress: DOCUMENT_COMPRESSION,
       schema: {
         summary: 'List the subjects, with their versions and topics, and the boards',
         response: { 200: CatalogSchema, 304: NotModifiedSchema },
@@ -39,6 +54,7 @@ export const contentRoutes: RoutePlugin = (server, { database }) => {
   server.get(
     '/subjects/:id/pack',
     {
+      compress: DOCUMENT_COMPRESSION,
       schema: {
         summary: "Get the manifest of a subject's chunks",
         params: IdParamsSchema,
@@ -55,6 +71,7 @@ export const contentRoutes: RoutePlugin = (server, { database }) => {
   server.get(
     '/chunks',
     {
+      compress: CHUNK_COMPRESSION,
       schema: {
         summary: 'Get a batch of chunks by their comma-separated hashes',
         querystring: ChunkQuerySchema,

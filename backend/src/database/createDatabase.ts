@@ -17,10 +17,11 @@ export type Database = Kysely<Tables>;
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createDatabase(databaseUrl: string): Database {
+export function createDatabase(databaseUrl: string, poolOptions?: pg.PoolConfig): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolOptions,
   });
   // An `error` event without a listener ends the process. The pool replaces a lost connection, and
   // a query that was using it rejects with the same error.

@@ -17,9 +17,9 @@ const NETWORK_ERROR_CODES = new Set([
 
 // pg gives these errors neither a class nor a code.
 const CONNECTION_MESSAGE_PATTERN =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^timeout exceeded when trying to connect|^Query read timeout|is not queryable$/;
 
-/** Returns true when `error` means that PostgreSQL is unreachable, so a retry can succeed. */
+/** Returns true when `error` means that PostgreSQL did not answer, so a retry can succeed. */
 export function isDatabaseUnavailableError(error: NodeJS.ErrnoException): boolean {
   const code = error.code ?? '';
   if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQL_STATE_PATTERN.test(code);

@@ -2,13 +2,14 @@ import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { lockProfile } from '../../src/account/profiles';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const BACKEND_DIRECTORY = path.join(__dirname, '../..');
-const LOG_TIMEOUT_MS = 30_000;
+const WAIT_TIMEOUT_MS = 30_000;
 
 let api: TestServer;
 let environment: Record<string, string>;
@@ -48,11 +49,18 @@ async function startApiProcess() {
   child.stdout.on('data', (data) => (log += data));
 
   function waitForLog(pattern: RegExp): Promise<RegExpMatchArray> {
-    return vi.waitUntil(() => log.match(pattern), LOG_TIMEOUT_MS);
+    return vi.waitUntil(() => log.match(pattern), WAIT_TIMEOUT_MS);
   }
 
   const [baseUrl] = await waitForLog(/http:\/\/127\.0\.0\.1:\d+/);
   return { child, baseUrl, waitForLog };
+}
+
+async function hasBlockedQuery(): Promise<boolean> {
+  const { rows } = await sql`
+    select pid from pg_stat_activity where datname = ${api.databaseName} and wait_event_type = 'Lock'
+  `.execute(api.database);
+  return rows.length > 0;
 }
 
 it('sends a sign-in code from the built API', async () => {
@@ -73,7 +81,7 @@ it('finishes a request in progress before it exits on SIGTERM', async () => {
   const blockingTransaction = await api.database.startTransaction().execute();
   await lockProfile(blockingTransaction, userId);
   const response = fetch(`${baseUrl}/account`, { method: 'DELETE', headers });
-  await waitForLog(/incoming request/);
+  await vi.waitUntil(hasBlockedQuery, WAIT_TIMEOUT_MS);
 
   child.kill('SIGTERM');
   const exit = once(child, 'exit');

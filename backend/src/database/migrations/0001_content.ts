@@ -113,7 +113,7 @@ async function createContentTables(database: Kysely<unknown>): Promise<void> {
       updated_at timestamptz not null,
       size_bytes bigint not null,
       topics json not null,
-      body text not null,
+      body bytea not null,
       etag text not null
     );
 
@@ -125,7 +125,7 @@ async function createContentTables(database: Kysely<unknown>): Promise<void> {
     );
     create index pack_chunks_by_subject on pack_chunks (subject_id);
 
-    create table catalog (body text not null, etag text not null);
+    create table catalog (body bytea not null, etag text not null);
     create unique index catalog_single_row on catalog ((true));
     insert into catalog values ('{"subjects":[],"boards":[]}', '"empty"');
   `.execute(database);

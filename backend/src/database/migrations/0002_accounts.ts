@@ -21,6 +21,11 @@ async function createAccountTables(database: Kysely<unknown>): Promise<void> {
     );
     create index session_tokens_user_index on session_tokens (user_id);
 
+    create table deleted_account_tokens (
+      token_hash bytea primary key,
+      deleted_at timestamptz not null default now()
+    );
+
     create table sign_in_codes (
       id bigint generated always as identity primary key,
       email text not null,

@@ -21,6 +21,11 @@ export type AccountTables = {
     user_id: string;
     last_used_at: Generated<Date>;
   };
+  /** Lets the API tell a device to erase its copy. A row has no link to the deleted user. */
+  deleted_account_tokens: {
+    token_hash: Buffer;
+    deleted_at: Generated<Date>;
+  };
   /** One row per code. Closed rows remain for a day, because the sign-in limits count them. */
   sign_in_codes: {
     id: Generated<number>;

@@ -59,8 +59,8 @@ type RenamableTable = {
   sort_order: number;
 };
 
-/** A JSON response body, serialized at publication. */
-type DocumentTable = { body: string; etag: string };
+/** A JSON response body, serialized and gzipped at publication. */
+type DocumentTable = { body: Buffer; etag: string };
 
 export type TopicChunkRecord = {
   topic_id: string;

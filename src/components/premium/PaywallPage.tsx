@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-na
 import { useTranslation } from 'react-i18next';
 
 import { usePurchaseForm } from '../../hooks/premium/usePurchaseForm';
-import { GAP } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Column } from '../ui/Flex';
@@ -17,15 +16,16 @@ import { BillingNotice } from './BillingNotice';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseFooter } from './PurchaseFooter';
 
-/** In a shorter window, the icon would push the plans out of the viewport. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 740;
+/** In a shorter window, the icon and a large headline would push the plans out of the viewport. */
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 /** Its parent replaces or closes it once the user has premium access. */
 export function PaywallPage() {
   const { t } = useTranslation();
   const form = usePurchaseForm();
   const scrollRef = useRef<ScrollView>(null);
-  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const headlineVariant = isTallWindow ? 'headline' : 'pageTitle';
   return (
     <Page
       gutter="xl"
@@ -33,11 +33,11 @@ export function PaywallPage() {
       header={<TopBar navigationIcon="close" />}
       footer={<PurchaseFooter form={form} />}
     >
-      <Column gap="lg" style={styles.presentation}>
-        {hasIcon && <IconTile icon="premium" tone="premium" size={64} />}
-        <Heading variant="headline">
+      <Column gap={isTallWindow ? 'lg' : 'md'} style={styles.presentation}>
+        {isTallWindow && <IconTile icon="premium" tone="premium" size={64} />}
+        <Heading variant={headlineVariant}>
           {`${t('premium.headline')} `}
-          <Typography variant="headline" tone="premium" isCompact>
+          <Typography variant={headlineVariant} tone="premium" isCompact>
             {t('common.premium')}
           </Typography>
         </Heading>
@@ -68,5 +68,5 @@ export function PaywallPage() {
 }
 
 const styles = StyleSheet.create({
-  presentation: { flexGrow: 1, paddingBottom: GAP.md },
+  presentation: { flexGrow: 1 },
 });

@@ -108,8 +108,9 @@ export async function openAttemptLog(storage: ScopedStorage): Promise<AttemptLog
       .filter((index) => !discardedIndexes.has(index))
       .map((index) => {
         const entry = pages.get(getPageNumber(index))?.[index % ENTRIES_PER_PAGE];
-        if (!entry)
+        if (!entry) {
           throw new AppError('storage_failed', `Attempt log has no entry at index ${index}`);
+        }
         return { index, entry };
       });
   }

@@ -185,3 +185,31 @@ it('keeps an unpinned chunk that another owner has pinned', async () => {
 
   expect(listStoredHashes()).toHaveLength(1);
 });
+
+it('deletes a chunk that an update replaced when it is unpinned', async () => {
+  const { server, content, listStoredHashes } = await createContentFixture(buildQuestions(1));
+  await content.startDownload('portugues');
+  await content.pinQuestions('session', [buildReference('crase-1')]);
+  server.content.updateQuestion('crase-1', { answerKey: 'C' });
+  await content.syncContent();
+
+  await content.unpinQuestions('session');
+
+  expect(listStoredHashes()).toHaveLength(2);
+});
+
+it('reads no other manifest to unpin the questions of a downloaded subject', async () => {
+  const { storage, content, reopenRepository } = await createContentFixture([
+    ...buildQuestions(1),
+    ...buildQuestions(1, { subjectId: 'direito', topicId: 'atos' }),
+  ]);
+  await content.startDownload('portugues');
+  await content.startDownload('direito');
+  const reopenedContent = await reopenRepository();
+  await reopenedContent.pinQuestions('session', [buildReference('crase-1')]);
+  storage.onRead = vi.fn();
+
+  await reopenedContent.unpinQuestions('session');
+
+  expect(storage.onRead).not.toHaveBeenCalled();
+});

@@ -5,6 +5,7 @@ import { groupItems } from '../../domain/content/collections';
 import {
   deduplicateChunks,
   excludeHashes,
+  findQuestionChunk,
   includeFigureChunks,
   listHashes,
 } from '../../domain/content/packChunks';
@@ -59,6 +60,14 @@ export function createQuestionPins(
     }
   }
 
+  async function isPinSetInstalled(pinSet: PinSet): Promise<boolean> {
+    for (const pin of pinSet.questions) {
+      const manifest = await readInstalledManifest(records, pin.subjectId);
+      if (!manifest || findQuestionChunk(manifest.body, pin)?.hash !== pin.hash) return false;
+    }
+    return true;
+  }
+
   async function replacePinSet(ownerId: string, nextPinSet: PinSet | null): Promise<void> {
     const previousPinSet = records.pinSets.state
       .getState()
@@ -68,7 +77,9 @@ export function createQuestionPins(
       const otherPinSets = pinSets.filter((pinSet) => pinSet.ownerId !== ownerId);
       return nextPinSet ? [nextPinSet, ...otherPinSets] : otherPinSets;
     });
-    if (previousPinSet) await chunkStore.collectGarbage(listPinnedHashes(previousPinSet));
+    // A garbage collection parses every installed manifest, and cannot free an installed chunk.
+    if (!previousPinSet || (await isPinSetInstalled(previousPinSet))) return;
+    await chunkStore.collectGarbage(listPinnedHashes(previousPinSet));
   }
 
   async function pinQuestions(ownerId: string, references: QuestionReference[]): Promise<void> {

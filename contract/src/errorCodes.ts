@@ -5,6 +5,7 @@ export const ERROR_STATUS_BY_CODE = {
   code_expired: 400,
   chunk_batch_too_large: 400,
   unauthorized: 401,
+  account_deleted: 401,
   premium_required: 403,
   route_not_found: 404,
   subject_not_found: 404,

@@ -124,12 +124,15 @@ describeContract('profile', (it) => {
 });
 
 describeContract('account deletion', (it) => {
-  it('signs out every device', async ({ server, api, user }) => {
+  it("refuses another device's token with account_deleted", async ({ server, api, user }) => {
     const secondDevice = await signInUser(server, user.email);
 
     await api.account.deleteAccount();
 
-    await expect(secondDevice.api.account.getProfile()).rejects.toMatchObject({ status: 401 });
+    await expect(secondDevice.api.account.getProfile()).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
   });
 
   it('gives a later sign-in a new id', async ({ server, api, user }) => {

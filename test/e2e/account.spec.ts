@@ -54,5 +54,5 @@ test('signs other devices out after the account is deleted', async ({
   await deleteAccount(device);
   await otherDevice.relaunchApp();
 
-  await expect(otherDevice.getButton('Entrar com e-mail')).toBeVisible();
+  await expect(otherDevice.getText('Sua conta e seus dados foram excluídos.')).toBeVisible();
 });

@@ -71,6 +71,7 @@ export function createMemoryAccounts(clock: Clock, onAccountDeleted: (userId: st
   function authenticateToken(token: string): string {
     const userId = userIdsByToken.get(token);
     if (!userId) throw new RouteError('unauthorized', 'The bearer token is missing or revoked');
+    if (!profiles.has(userId)) throw new RouteError('account_deleted', 'The account was deleted');
     return userId;
   }
 
@@ -105,7 +106,6 @@ export function createMemoryAccounts(clock: Clock, onAccountDeleted: (userId: st
     },
     'DELETE /account': (_request, userId) => {
       profiles.delete(userId);
-      revokeTokens(userId);
       onAccountDeleted(userId);
       return {};
     },

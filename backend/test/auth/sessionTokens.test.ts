@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer, type TestServer, type TestUser } from '../support/testServer';
@@ -77,6 +78,21 @@ describe('the cleanup at server start', () => {
     await runCleanup();
 
     expect(await listTokenRows()).toHaveLength(rowCount);
+  });
+
+  it.each([
+    { age: '89 days', code: 'account_deleted' },
+    { age: '91 days', code: 'unauthorized' },
+  ])('leaves the code $code for an account deleted $age ago', async ({ age, code }) => {
+    await user.sendRequest('DELETE', '/account');
+    await api.database
+      .updateTable('deleted_account_tokens')
+      .set({ deleted_at: sql`now() - ${age}::interval` })
+      .execute();
+
+    await runCleanup();
+
+    expect((await user.sendRequest('GET', '/profile')).json()).toMatchObject({ code });
   });
 
   it.each([

@@ -21,7 +21,7 @@ export const ACCOUNT_DELETION_INSTRUCTIONS: LegalTranslations = {
         heading: 'O que é apagado',
         paragraphs: [
           'Apagamos seu e-mail, seu perfil, suas respostas, suas anotações, seus simulados, seus relatos de problemas e o registro do Premium. Com isso, também deixam de existir o caderno de erros, as revisões e o desempenho. Todos os aparelhos são desconectados.',
-          'O aparelho em que você exclui a conta apaga a cópia local dos seus dados. Nos outros, desinstale o aplicativo para removê-la. Cópias de segurança feitas antes da exclusão podem conservar seus dados até serem substituídas.',
+          'O aparelho em que você exclui a conta apaga a cópia local dos seus dados. Os outros em que a conta está aberta fazem o mesmo se você usar o aplicativo com internet em até 90 dias. Nos demais casos, desinstale o aplicativo para removê-la. Cópias de segurança feitas antes da exclusão podem conservar seus dados até serem substituídas.',
         ],
       },
       {
@@ -53,7 +53,7 @@ export const ACCOUNT_DELETION_INSTRUCTIONS: LegalTranslations = {
         heading: 'What is deleted',
         paragraphs: [
           'We delete your email address, profile, answers, notes, mock exams, problem reports and Premium record. Your error notebook, reviews and statistics go with them. Every device is signed out.',
-          'The device on which you delete the account erases its local copy of your data. On other devices, uninstall the app to remove it. Backups made before the deletion may hold your data until they are replaced.',
+          'The device on which you delete the account erases its local copy of your data. Other signed-in devices do the same if you open the app online within 90 days. Otherwise, uninstall the app to remove it. Backups made before the deletion may hold your data until they are replaced.',
         ],
       },
       {

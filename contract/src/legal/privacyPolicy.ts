@@ -38,7 +38,7 @@ export const PRIVACY_POLICY: LegalTranslations = {
         heading: 'O que fica no seu aparelho',
         paragraphs: [
           'Para funcionar sem internet, o aplicativo mantém no aparelho o conteúdo baixado, uma cópia dos seus dados de estudo e suas preferências. A chave da sessão fica no armazenamento seguro do sistema. Os lembretes são agendados no próprio aparelho.',
-          'Se você sair da conta com respostas ainda não enviadas, elas continuam no aparelho e são enviadas quando você entrar de novo.',
+          'Ao sair da conta, a cópia dos seus dados de estudo continua no aparelho, sem aparecer para outras contas. O que ainda não foi enviado é enviado quando você entrar de novo.',
         ],
       },
       {
@@ -53,6 +53,7 @@ export const PRIVACY_POLICY: LegalTranslations = {
         paragraphs: [
           'Os dados ficam guardados enquanto a conta existir. Os registros de códigos de acesso são apagados depois de cerca de um dia, e uma sessão expira após 90 dias sem uso.',
           'Ao excluir a conta, apagamos seus dados do nosso banco na mesma hora. Cópias de segurança feitas antes da exclusão podem conservá-los até serem substituídas.',
+          'Por 90 dias após a exclusão, mantemos apenas a data dela e os resumos criptográficos das chaves de sessão, sem ligação com seu e-mail ou seu perfil. Eles servem para avisar seus outros aparelhos de que devem apagar a cópia local.',
         ],
       },
       {
@@ -108,7 +109,7 @@ export const PRIVACY_POLICY: LegalTranslations = {
         heading: 'What stays on your device',
         paragraphs: [
           'To work offline, the app keeps downloaded content, a copy of your study data and your preferences on your device. Your session key is kept in the system’s secure storage. Reminders are scheduled on the device itself.',
-          'If you sign out with answers that have not been sent, they stay on the device and are sent when you sign in again.',
+          'When you sign out, the copy of your study data stays on the device, hidden from other accounts. Anything not yet sent is sent when you sign in again.',
         ],
       },
       {
@@ -123,6 +124,7 @@ export const PRIVACY_POLICY: LegalTranslations = {
         paragraphs: [
           'We keep your data for as long as your account exists. Records of sign-in codes are deleted after about a day, and a session expires after 90 days without use.',
           'When you delete your account, we erase your data from our database immediately. Backups made before the deletion may hold it until they are replaced.',
+          'For 90 days after the deletion, we keep only its date and the cryptographic hashes of the session keys, with no link to your email address or profile. They let us tell your other devices to erase their local copy.',
         ],
       },
       {

@@ -175,6 +175,32 @@ describe('deleteAccount', () => {
     expect(listUserKeys(device)).toEqual([]);
   });
 
+  it("erases another device's copy at its next sync", async () => {
+    const { launchDevice } = await startDataFixture();
+    const phone = await launchDevice();
+    const tablet = await launchDevice();
+    await phone.getAppData().deleteAccount();
+
+    await syncUntilSignedOut(tablet);
+
+    expect(listUserKeys(tablet)).toEqual([]);
+  });
+
+  it('keeps unsent answers when a failed deletion is followed by an expired token', async () => {
+    const { server, userId, launchDevice, signInWithCode } = await startDataFixture();
+    const device = await launchDevice();
+    device.services.network.setConnected(false);
+    await answerQuestions(device, buildQuestions(3));
+    server.injectFault({ type: 'unreachable', route: 'DELETE /account' });
+    await expect(device.getAppData().deleteAccount()).rejects.toThrow();
+    server.accounts.revokeTokens(userId);
+
+    await syncUntilSignedOut(device);
+    await signInWithCode(device, 'ana@example.com');
+
+    expect(getStatistics(device).attemptCount).toBe(3);
+  });
+
   it('completes an interrupted erasure at the next launch', async () => {
     const { launchDevice } = await startDataFixture();
     const device = await launchDevice();

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createApi } from '../../lib/api/createApi';
-import { AppError, ignoreError } from '../../lib/appError';
+import { AppError, getErrorCode, ignoreError } from '../../lib/appError';
 import type { DataServices } from '../../lib/services/dataServices';
 import { openUserSession, type Credentials, type UserData, type UserSession } from '../userData';
 import type { AuthStorage, PendingCode } from './authStorage';
@@ -27,7 +27,6 @@ export function createSessionManager(
 ) {
   const mutex = new Mutex();
   let session: UserSession | null = null;
-  let isDeletionRequested = false;
 
   /** Unlike the session's own client, this one is not aborted when the session closes. */
   function createAccountApi(token: string) {
@@ -38,16 +37,24 @@ export function createSessionManager(
   async function endSession(signOutReason: SignOutReason | null): Promise<void> {
     const endedSession = session;
     session = null;
-    isDeletionRequested = false;
     state.setState({ userData: null, signOutReason });
     await endedSession?.closeSession();
+  }
+
+  /** True only if the API says so: any other failure keeps the user's unsent data. */
+  function isAccountDeleted(token: string): Promise<boolean> {
+    return createAccountApi(token)
+      .getProfile()
+      .then(
+        () => false,
+        (error: unknown) => getErrorCode(error) === 'account_deleted',
+      );
   }
 
   function handleUnauthorized(token: string): void {
     void mutex.runExclusive(async () => {
       if (session?.token !== token) return;
-      // The deletion succeeded, and only its response was lost.
-      if (isDeletionRequested) return eraseSession(session).catch(ignoreError);
+      if (await isAccountDeleted(token)) return eraseSession(session).catch(ignoreError);
       // If the removal fails, the server refuses the token again at the next launch.
       await authStorage.removeAuth().catch(ignoreError);
       await endSession('unauthorized');
@@ -99,7 +106,6 @@ export function createSessionManager(
     deleteAccount: () =>
       mutex.runExclusive(async () => {
         if (!session) throw new AppError('unauthorized', 'deleteAccount() needs a signed-in user');
-        isDeletionRequested = true;
         await createAccountApi(session.token).deleteAccount();
         await eraseSession(session);
       }),

@@ -38,6 +38,19 @@ describe('startExam', () => {
     expect(getRunningExam(device)).toBeUndefined();
   });
 
+  it('starts no exam when it is aborted while the questions are fetched', async () => {
+    const { launchDevice } = await startDataFixture();
+    const device = await launchDevice();
+    const { mockExams } = device.getUserData();
+    const abortController = new AbortController();
+
+    const pendingStart = mockExams.startExam(buildMockExamDefinition(), abortController.signal);
+    abortController.abort();
+
+    await expect(pendingStart).rejects.toMatchObject({ code: 'request_cancelled' });
+    expect(getRunningExam(device)).toBeUndefined();
+  });
+
   it('refuses an exam of 4 questions', async () => {
     const { mockExams } = await startWithExam();
     const definition = buildMockExamDefinition({ questions: buildQuestions(4) });

@@ -19,9 +19,10 @@ import {
 } from '../../domain/mockExam/examEdits';
 import { computeMockResults, type MockResults } from '../../domain/mockExam/results';
 import { buildSubmission } from '../../domain/mockExam/submission';
-import { ignoreError } from '../../lib/appError';
+import { AppError, ignoreError } from '../../lib/appError';
 import { assertLength } from '../assertLength';
 import type { StudyDependencies } from '../repositoryDependencies';
+import { openStoredValue } from '../storage/storedValue';
 import type { Uploader } from '../sync/syncedRecords';
 import { openMockExamStore, sortByNewestStart, type MockExamState } from './mockExamStore';
 import { openRunningExamIndex } from './runningExamIndex';
@@ -29,8 +30,17 @@ import { openRunningExamIndex } from './runningExamIndex';
 /** Edits apply in call order, and are stored before `state` changes. A submitted exam is final. */
 export type MockExamRepository = {
   state: StoreApi<MockExamState>;
-  /** Resolves to the exam's id once all of its questions are available offline. */
-  startExam: (definition: MockExamDefinition) => Promise<string>;
+  /**
+   * The id of the exam last opened in the runner, until its results are shown. It is stored because
+   * an expired exam is submitted at launch, before any screen mounts.
+   */
+  pendingExamId: StoreApi<string | null>;
+  setPendingExamId: (examId: string | null) => Promise<void>;
+  /**
+   * Resolves to the exam's id once all of its questions are available offline. If `signal` is
+   * aborted before then, no exam is created.
+   */
+  startExam: (definition: MockExamDefinition, signal?: AbortSignal) => Promise<string>;
   /** A null `chosen` clears the answer. After the deadline, this submits the exam unchanged. */
   selectAnswer: (examId: string, question: Question, chosen: OptionKey | null) => Promise<void>;
   toggleMark: (examId: string, questionId: string) => Promise<void>;
@@ -60,9 +70,10 @@ type ExamEdit = (exam: MockExam) => MockExam | Promise<MockExam>;
 export async function openMockExamRepository(
   dependencies: StudyDependencies,
 ): Promise<MockExamRepository & MockExamSync> {
-  const { progress, clock, crypto, isPremiumUser, scheduleUpload } = dependencies;
+  const { storage, progress, clock, crypto, isPremiumUser, scheduleUpload } = dependencies;
   const index = await openRunningExamIndex(dependencies);
   const { state, records } = await openMockExamStore(dependencies, index);
+  const pendingExamId = await openStoredValue<string | null>(storage, 'pendingExamId', null);
 
   const loadUpdates = (exams: MockExam[]) =>
     progress.loadQuestionUpdates(exams.flatMap((exam) => exam.questions.map(({ id }) => id)));
@@ -90,7 +101,9 @@ export async function openMockExamRepository(
 
   return {
     state,
-    async startExam(definition) {
+    pendingExamId: pendingExamId.state,
+    setPendingExamId: (examId) => pendingExamId.updateValue(() => examId),
+    async startExam(definition, signal) {
       assertLength(
         'questions',
         definition.questions,
@@ -100,6 +113,10 @@ export async function openMockExamRepository(
       const examId = crypto.createUuid();
       await index.addExam(examId);
       await index.pinExam({ id: examId, questions: definition.questions });
+      if (signal?.aborted) {
+        await index.removeExam(examId);
+        throw new AppError('request_cancelled', `signal was aborted before exam ${examId} started`);
+      }
       // The countdown starts here, so fetching the questions takes none of the exam's time.
       await records.editRecord(examId, () => createMockExam(examId, definition, clock.getNow()));
       scheduleUpload();

@@ -185,6 +185,24 @@ describe('starting', () => {
     expect(await screen.findByText(/^Guardando as questões no aparelho/)).toBeOnTheScreen();
   });
 
+  it('is cancelled by going back while the questions are fetched', async () => {
+    const { server } = await startBuilder(buildQuestions(20));
+    const fault = server.injectFault({ type: 'holdResponse', route: 'GET /chunks' });
+    await pressButton('Começar simulado');
+    await screen.findByText(/^Guardando as questões no aparelho/);
+
+    await pressButton('Voltar');
+    fault.removeFault();
+    // The second exam needs the same chunk, so the first start has ended when it opens.
+    await openBuilder();
+    await selectDropdownItem('Matérias', 'Língua Portuguesa');
+    await pressButton('Começar simulado');
+    await screen.findByTestId(/^stem-/);
+    await pressButton('Fechar');
+
+    expect(await screen.findAllByText('Continuar simulado')).toHaveLength(1);
+  });
+
   it('keeps the form and shows the error when the questions cannot be fetched', async () => {
     const { server } = await startBuilder(buildQuestions(20));
     await fillInput('Quantidade, questões', '15');

@@ -12,7 +12,7 @@ import { useSetting } from './hooks/useSettings';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import type { AppServices } from './lib/services/appServices';
 import { SessionNavigator } from './navigation/SessionNavigator';
-import { AppContext } from './store/appContext';
+import { AppContext, useServices } from './store/appContext';
 import { FONT_ASSETS } from './theme/fontAssets';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -21,9 +21,16 @@ void preventAutoHideAsync();
 type Props = { services: AppServices };
 
 function AppContent() {
+  const { setNativeColorScheme } = useServices();
+  const theme = useSetting('theme');
+
+  useEffect(() => {
+    setNativeColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [setNativeColorScheme, theme]);
+
   return (
     <LanguageProvider preference={useSetting('language')}>
-      <ThemeProvider preference={useSetting('theme')}>
+      <ThemeProvider preference={theme}>
         <MarkdownProvider>
           <SessionNavigator />
         </MarkdownProvider>

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { NativeDateTimePicker } from './components/dateTime/NativeDateTimePicker';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     network: createNetInfoMonitor(),
     billing: unavailableBillingService,
     reminders: notificationReminderService,
+    setNativeColorScheme: Appearance.setColorScheme,
     DateTimePicker: NativeDateTimePicker,
     AdBanner: PremiumBanner,
   };

@@ -47,6 +47,9 @@ export function createBrowserServices(): AppServices {
     tokenStorage,
     network,
     reminders: createFakeReminderService(),
+    setNativeColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
 import { pressAccountRow } from './support/accountSteps';
-import { startApp } from './support/appFixture';
+import { createAppFixture, startApp } from './support/appFixture';
 import { openTab, pressButton, pressControl, pressRadio } from './support/interactions';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
@@ -51,6 +51,26 @@ describe('appearance', () => {
     await launchApp();
 
     expect(screen.getByText('Olá, Ana')).toHaveStyle({ color: '#EDF0F5' });
+  });
+
+  it('leaves native dialogs to the system theme by default', async () => {
+    const setNativeColorScheme = jest.fn();
+    const { launchApp } = await createAppFixture();
+
+    await launchApp({ setNativeColorScheme });
+
+    expect(setNativeColorScheme).toHaveBeenLastCalledWith('unspecified');
+  });
+
+  it('applies a selected theme to native dialogs', async () => {
+    const setNativeColorScheme = jest.fn();
+    const { launchApp } = await createAppFixture();
+    await launchApp({ setNativeColorScheme });
+    await pressAccountRow('Aparência e idioma');
+
+    await selectSetting('Escuro');
+
+    expect(setNativeColorScheme).toHaveBeenLastCalledWith('dark');
   });
 
   it('keeps the language after a restart', async () => {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 
 import type { DataServices } from './dataServices';
 import type { ReminderService } from './reminderService';
@@ -16,6 +17,8 @@ export type DateTimePickerProps = {
 /** Everything that an entry point passes to `App`. */
 export type AppServices = DataServices & {
   reminders: ReminderService;
+  /** Themes what the system draws, such as the date dialog and the keyboard. */
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** What `AdSlot` shows to free users. */
   AdBanner: ComponentType;

@@ -81,6 +81,7 @@ export async function createAppFixture({
       const services = {
         ...device.services,
         reminders,
+        setNativeColorScheme: () => {},
         DateTimePicker: FakeDateTimePicker,
         AdBanner: PlaceholderAdBanner,
         ...serviceOverrides,

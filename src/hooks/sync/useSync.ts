@@ -2,16 +2,22 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { SyncState } from '../../data/sync/syncState';
+import { waitWithTimeout } from '../../data/waitWithTimeout';
+import { REQUEST_TIMEOUT_MS } from '../../lib/api/httpClient';
 import { useUserData } from '../../store/appContext';
 import { useFocusedStore } from '../useFocusedStore';
+
+/** On a connection that hangs, a sync lasts several request timeouts, but the first sets the status. */
+const SYNC_WAIT_TIMEOUT_MS = REQUEST_TIMEOUT_MS + 2_000;
 
 export function useSyncState(): SyncState {
   return useFocusedStore(useUserData().sync.state, (state) => state);
 }
 
-/** The action of "sync now" and of every pull to refresh. Failures go to the sync state. */
+/** Returns a sync to show a spinner for. It continues in the background after the timeout. */
 export function useSyncNow(): () => Promise<void> {
-  return useUserData().sync.syncNow;
+  const { sync } = useUserData();
+  return () => waitWithTimeout(sync.syncNow(), SYNC_WAIT_TIMEOUT_MS);
 }
 
 export function useSyncOnAppStateChange(): void {

@@ -4,7 +4,7 @@ import type { ErrorResponse, ServerErrorCode } from '@certame/contract';
 
 import { AppError } from '../appError';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpClientOptions = {
   baseUrl: string;

@@ -25,6 +25,8 @@ export function createApiDatabase(
   return createDatabase(databaseUrl, {
     Client: PreparedStatementClient as typeof pg.Client,
     maxLifetimeSeconds: MAX_CONNECTION_LIFETIME_SECONDS,
+    // Search and sync have high cost estimates, but run in less time than JIT compilation takes.
+    options: '-c jit=off',
     // PostgreSQL enforces the first. pg enforces the second, also when PostgreSQL does not respond.
     statement_timeout: queryTimeoutMs,
     query_timeout: queryTimeoutMs,

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../database/createDatabase';
 import { HttpError } from '../http/httpError';
 
@@ -10,7 +12,7 @@ export async function requireQuestions(database: Database, questionIds: string[]
   const rows = await database
     .selectFrom('questions')
     .select('id')
-    .where('id', 'in', questionIds)
+    .where('id', '=', sql<string>`any(${questionIds})`)
     .execute();
   const knownIds = new Set(rows.map((row) => row.id));
   const unknownId = questionIds.find((id) => !knownIds.has(id));

@@ -65,7 +65,7 @@ async function createContentTables(database: Kysely<unknown>): Promise<void> {
       where operator_id is not null;
     create index questions_by_text on questions (text_hash);
     create index questions_by_chunk on questions (topic_id, chunk_number);
-    create index questions_by_change_revision on questions (change_revision)
+    create index questions_by_change_revision on questions (change_revision, id)
       where change_revision is not null;
 
     create table published_exams (exam_hash text collate "C" primary key);

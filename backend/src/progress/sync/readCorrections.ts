@@ -20,9 +20,12 @@ export async function readCorrections(
   userId: string,
   cursor: SyncCursor,
 ): Promise<CorrectionPage> {
-  const isAfterCursor = cursor.lastQuestionId
-    ? sql`(change_revision, id) > (${cursor.contentRevision}, ${cursor.lastQuestionId})`
-    : sql`change_revision > ${cursor.contentRevision}`;
+  const { contentRevision, lastQuestionId } = cursor;
+  // PostgreSQL does not use a partial index for the row comparison alone.
+  const isAfterCursor = lastQuestionId
+    ? sql`change_revision >= ${contentRevision}
+        and (change_revision, id) > (${contentRevision}, ${lastQuestionId})`
+    : sql`change_revision > ${contentRevision}`;
   // Not a join: with the stale statistics that follow a mass correction, PostgreSQL would compare
   // every changed question with every record of the user.
   const { rows } = await sql<{ change_revision: number; question: QuestionUpdate }>`

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 
 import type { ChunkBatch } from '@certame/contract';
 import { CatalogSchema, PackManifestSchema } from '@certame/contract/schemas';
@@ -30,6 +31,14 @@ function buildChunkUrl(chunks: { hash: string }[]): string {
   return `/chunks?hashes=${chunks.map((chunk) => chunk.hash).join(',')}`;
 }
 
+async function getGzippedJson(url: string): Promise<{ encoding: unknown; body: unknown }> {
+  const { headers, rawPayload } = await sendGet(url, { 'accept-encoding': 'gzip' });
+  return {
+    encoding: headers['content-encoding'],
+    body: JSON.parse(gunzipSync(rawPayload).toString()),
+  };
+}
+
 describe.each([
   ['/subjects', CatalogSchema],
   ['/subjects/s1/pack', PackManifestSchema],
@@ -40,6 +49,10 @@ describe.each([
 
   it('conforms to the contract', async () => {
     expect(Value.Errors(schema, await getJson(url))).toEqual([]);
+  });
+
+  it('sends the same document to a client that accepts gzip', async () => {
+    expect(await getGzippedJson(url)).toEqual({ encoding: 'gzip', body: await getJson(url) });
   });
 
   it('answers 304 without a body for the current ETag', async () => {
@@ -83,6 +96,12 @@ describe('GET /chunks', () => {
       size: Buffer.byteLength(content),
     }));
     expect(measuredChunks).toEqual(manifestChunks);
+  });
+
+  it('sends the same chunks to a client that accepts gzip', async () => {
+    const url = buildChunkUrl(await listManifestChunks());
+
+    expect(await getGzippedJson(url)).toEqual({ encoding: 'gzip', body: await getJson(url) });
   });
 
   it('returns a repeated hash once', async () => {

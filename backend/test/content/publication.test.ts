@@ -125,6 +125,14 @@ describe('corrections', () => {
     },
   );
 
+  it('applies a correction to a chunk that the same import has already filled', async () => {
+    await importRows([{ id: 'first' }]);
+
+    await importRows([...buildNumberedRows(500), { id: 'first', stem: 'Corrigido' }]);
+
+    expect((await listQuestions())[0]).toMatchObject({ id: 'q1', stem: 'Corrigido' });
+  });
+
   it('raises the versions of only the two subjects that a question moves between', async () => {
     await importRows([
       { stem: 'Um', subject: 'Origem' },

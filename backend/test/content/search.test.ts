@@ -2,9 +2,9 @@ import type { SearchPage } from '@certame/contract';
 import { describe, expect, it } from 'vitest';
 
 import { setQuestionStatus } from '../../src/content/questions/setQuestionStatus';
-import { buildNumberedRows, setUpContentFixture } from './contentFixture';
+import { buildNumberedRows, buildRowsCsv, setUpContentFixture } from './contentFixture';
 
-const { getDatabase, getJson, importRows, sendGet } = setUpContentFixture();
+const { getDatabase, getJson, importFiles, importRows, sendGet } = setUpContentFixture();
 
 function getSearchPage(parameters: Record<string, string>): Promise<SearchPage> {
   return getJson(`/questions/search?${new URLSearchParams(parameters).toString()}`);
@@ -39,6 +39,15 @@ describe('matching', () => {
     await importRows([{ stem }]);
 
     expect(await searchIds(query)).toEqual(['q1']);
+  });
+
+  it('indexes a word that an earlier file of the import also has', async () => {
+    await importFiles({
+      'a.csv': buildRowsCsv([{ stem: 'Prazo do recurso' }]),
+      'b.csv': buildRowsCsv([{ stem: 'Prazo da posse' }]),
+    });
+
+    expect(await searchIds('prazo')).toEqual(['q2', 'q1']);
   });
 
   it('requires every word', async () => {

@@ -44,6 +44,14 @@ it('compresses a large response', async () => {
   expect(response.headers['content-encoding']).toBe('gzip');
 });
 
+it('serves an empty catalog before the first publication', async () => {
+  const user = await api.signInUser();
+
+  const response = await user.sendRequest('GET', '/subjects');
+
+  expect(response.json()).toEqual({ subjects: [], boards: [] });
+});
+
 it('hides the message of an unexpected error', async () => {
   const instance = api.addInstance();
   instance.get('/failure', () => Promise.reject(new Error('Internal detail')));

@@ -29,6 +29,14 @@ it('logs a sign-in without the address, code or token', async () => {
   expect(log).not.toContain(user.token);
 });
 
+it('logs the route and status of a request in one line', async () => {
+  log = '';
+
+  await api.server.inject('/profile');
+
+  expect(JSON.parse(log)).toMatchObject({ req: { route: '/profile' }, res: { statusCode: 401 } });
+});
+
 it('logs a request without its path values or query', async () => {
   await api.server.inject(`/subjects/${EMAIL}/pack?code=012345`);
   await api.server.inject(`/unknown/${EMAIL}`);

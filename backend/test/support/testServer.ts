@@ -7,7 +7,8 @@ import type { SignInResponse } from '@certame/contract';
 import { generateSignInCode } from '../../src/auth/generateSignInCode';
 import { createSmtpMailer } from '../../src/auth/mailer';
 import { buildServer, type ServerDependencies } from '../../src/buildServer';
-import { createDatabase, type Database } from '../../src/database/createDatabase';
+import { createApiDatabase } from '../../src/database/createApiDatabase';
+import type { Database } from '../../src/database/createDatabase';
 import { startSmtpInbox, type SmtpInbox } from './smtpInbox';
 import { createTemporaryDatabase } from './temporaryDatabase';
 
@@ -72,8 +73,7 @@ export async function startTestServer(
 ): Promise<TestServer> {
   const { name, url, database, dropDatabase } = await createTemporaryDatabase();
   const inbox = await startSmtpInbox();
-  const dependencies: ServerDependencies = {
-    database,
+  const dependencies: Omit<ServerDependencies, 'database'> = {
     mailer: createSmtpMailer({ smtpUrl: inbox.url, mailFrom: 'Certame <acesso@example.com>' }),
     authSecret: randomUUID(),
     generateSignInCode,
@@ -83,12 +83,12 @@ export async function startTestServer(
     logger: false,
     ...overrides,
   };
-  const server = buildServer(dependencies);
-  const instances = [server];
+  const instances: FastifyInstance[] = [];
+  const server = addInstance();
 
   function addInstance(instanceOverrides?: Partial<ServerDependencies>): FastifyInstance {
-    const pool = createDatabase(url);
-    const instance = buildServer({ ...dependencies, database: pool, ...instanceOverrides });
+    const pool = createApiDatabase(url);
+    const instance = buildServer({ database: pool, ...dependencies, ...instanceOverrides });
     instance.addHook('onClose', () => pool.destroy());
     instances.push(instance);
     return instance;

@@ -1,22 +1,16 @@
-import { MAX_QUESTIONS_PER_CHUNK, MAX_ROWS_PER_INDEX_CHUNK } from '@certame/contract';
+import { MAX_QUESTIONS_PER_CHUNK } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
-
-/** An index chunk covers a fixed range of question chunks, so a question keeps both. */
-export const CHUNKS_PER_INDEX = MAX_ROWS_PER_INDEX_CHUNK / MAX_QUESTIONS_PER_CHUNK;
+import { getIndexKey, type ChunkKey } from './chunkKeys';
 
 type LastChunk = { number: number; questionCount: number };
 
 export type ChunkAllocator = ReturnType<typeof createChunkAllocator>;
 
-export function getIndexNumber(chunkNumber: number): number {
-  return Math.floor(chunkNumber / CHUNKS_PER_INDEX);
-}
-
 /** Assigns chunk numbers. Questions join only a topic's last chunk, so earlier ones never change. */
 export function createChunkAllocator(database: Database) {
   const lastChunksByTopicId = new Map<string, LastChunk>();
-  const filledIndexes: { topicId: string; indexNumber: number }[] = [];
+  const filledIndexKeys: ChunkKey[] = [];
 
   async function readLastChunk(topicId: string): Promise<LastChunk> {
     const lastChunk = await database
@@ -37,8 +31,9 @@ export function createChunkAllocator(database: Database) {
   async function allocateNewChunk(topicId: string, questionCount: number): Promise<number> {
     const number = (await getLastChunk(topicId)).number + 1;
     lastChunksByTopicId.set(topicId, { number, questionCount });
-    const indexNumber = getIndexNumber(number - 1);
-    if (indexNumber < getIndexNumber(number)) filledIndexes.push({ topicId, indexNumber });
+    const previousIndexKey = getIndexKey({ topic_id: topicId, number: number - 1 });
+    const indexKey = getIndexKey({ topic_id: topicId, number });
+    if (indexKey.number > previousIndexKey.number) filledIndexKeys.push(previousIndexKey);
     return number;
   }
 
@@ -52,9 +47,9 @@ export function createChunkAllocator(database: Database) {
   }
 
   /** Removes and returns the index chunks whose range can no longer receive a question. */
-  function drainFilledIndexes() {
-    return filledIndexes.splice(0);
+  function drainFilledIndexKeys(): ChunkKey[] {
+    return filledIndexKeys.splice(0);
   }
 
-  return { allocateChunk, allocateNewChunk, drainFilledIndexes };
+  return { allocateChunk, allocateNewChunk, drainFilledIndexKeys };
 }

@@ -2,8 +2,8 @@ import { OPTION_KEYS, type Question } from '@certame/contract';
 
 import type { Database } from '../../database/createDatabase';
 import type { QuestionRecord } from '../../database/tables/contentTables';
-import { groupItems } from '../collections';
 import { listQuestionFigureHashes } from '../figures/figureLinks';
+import { buildChunkKeyFilter, groupByChunkKey, type ChunkKey } from './chunkKeys';
 
 function buildQuestion(record: QuestionRecord & { board_name: string }): Question {
   return {
@@ -36,22 +36,20 @@ function buildQuestion(record: QuestionRecord & { board_name: string }): Questio
 /** Reads the questions of the given chunks, in the format of the app. Empty chunks are omitted. */
 export async function readChunkQuestions(
   database: Database,
-  topicId: string,
-  chunkNumbers: number[],
-): Promise<{ number: number; questions: Question[] }[]> {
+  keys: ChunkKey[],
+): Promise<{ key: ChunkKey; questions: Question[] }[]> {
   const records = await database
     .selectFrom('questions')
     .innerJoin('boards', 'boards.id', 'questions.board_id')
     .selectAll('questions')
     .select('boards.name as board_name')
-    .where('topic_id', '=', topicId)
-    .where('chunk_number', 'in', chunkNumbers)
+    .where(buildChunkKeyFilter(keys, 'chunk_number'))
     .orderBy('number')
     .$narrowType<{ chunk_number: number }>()
     .execute();
-  const recordsByChunkNumber = groupItems(records, (record) => record.chunk_number);
-  return [...recordsByChunkNumber].map(([number, chunkRecords]) => ({
-    number,
-    questions: chunkRecords.map(buildQuestion),
+  const groups = groupByChunkKey(records, (record) => ({
+    topic_id: record.topic_id,
+    number: record.chunk_number,
   }));
+  return groups.map(({ key, items }) => ({ key, questions: items.map(buildQuestion) }));
 }

@@ -1,23 +1,9 @@
-import { writeFile } from 'node:fs/promises';
-
 import { expect } from '@playwright/test';
 
 import type { BrowserDevice } from './support/browserDevice';
+import { annulQuestion, importSubject } from './support/contentSteps';
 import { test } from './support/fixtures';
-import type { Backend } from './support/startBackend';
 import { downloadSubject, startPractice, syncNow } from './support/subjectSteps';
-
-/** Imports the subject Arquivologia, with one question per entry of `topicNames`. Every key is Certo. */
-async function importQuestions(backend: Backend, topicNames: string[]): Promise<void> {
-  const filePath = test.info().outputPath('questions.csv');
-  const header = 'subject,topic,board,year,exam_name,level,stem,answer_key';
-  const rows = topicNames.map(
-    (topicName, index) =>
-      `Arquivologia,${topicName},Banca Sul,2025,Técnico,middle,Item ${index + 1}.,Certo`,
-  );
-  await writeFile(filePath, [header, ...rows].join('\n'));
-  await backend.runAdminCommand('import-questions', filePath);
-}
 
 /** Ends in the builder, with Arquivologia selected. */
 async function openBuilder(device: BrowserDevice): Promise<void> {
@@ -29,7 +15,7 @@ async function openBuilder(device: BrowserDevice): Promise<void> {
 }
 
 test('offers the 40 available questions when 100 are requested', async ({ device, backend }) => {
-  await importQuestions(backend, Array(40).fill('Protocolo'));
+  await importSubject(backend, { Protocolo: 40 });
   await device.signIn(await backend.createAccount({ isPremium: true }));
   await openBuilder(device);
 
@@ -44,7 +30,7 @@ test('submits a 1-minute exam after 61 seconds and shows the score', async ({
   device,
   backend,
 }) => {
-  await importQuestions(backend, Array(5).fill('Protocolo'));
+  await importSubject(backend, { Protocolo: 5 });
   await device.page.clock.install();
   await device.signIn(await backend.createAccount({ isPremium: true }));
   await openBuilder(device);
@@ -62,16 +48,11 @@ test('keeps an annulled question out of the pool and shows its badge', async ({
   device,
   backend,
 }) => {
-  await importQuestions(backend, ['Microfilmagem', ...Array(20).fill('Protocolo')]);
+  await importSubject(backend, { Microfilmagem: 1, Protocolo: 20 });
   await device.signIn(await backend.createAccount({ isPremium: true }));
   await downloadSubject(device, 'Arquivologia');
-  const question = await backend.database
-    .selectFrom('questions')
-    .select('id')
-    .where('stem', '=', 'Item 1.')
-    .executeTakeFirstOrThrow();
 
-  await backend.runAdminCommand('annul-question', question.id);
+  await annulQuestion(backend, 'Item 1.');
   await syncNow(device);
 
   await openBuilder(device);

@@ -1,10 +1,8 @@
-import { writeFile } from 'node:fs/promises';
-
 import { expect } from '@playwright/test';
 
+import { annulQuestion, importSubject } from './support/contentSteps';
 import { test } from './support/fixtures';
 import { answerCorrectly, openNextQuestion } from './support/playerSteps';
-import type { Backend } from './support/startBackend';
 import {
   downloadSubject,
   findSubjectCard,
@@ -13,23 +11,12 @@ import {
   syncNow,
 } from './support/subjectSteps';
 
-/** Imports the subject Arquivologia, with one Certo/Errado question per stem. */
-async function importSubject(backend: Backend, stems: string[]): Promise<void> {
-  const filePath = test.info().outputPath('questions.csv');
-  const header = 'subject,topic,board,year,exam_name,level,stem,answer_key';
-  const rows = stems.map(
-    (stem) => `Arquivologia,Protocolo,Banca Sul,2025,Técnico,middle,${stem},Certo`,
-  );
-  await writeFile(filePath, [header, ...rows].join('\n'));
-  await backend.runAdminCommand('import-questions', filePath);
-}
-
 test('sends three answers given after an offline restart to a second device', async ({
   device,
   openDevice,
   backend,
 }) => {
-  await importSubject(backend, ['Primeiro item.', 'Segundo item.', 'Terceiro item.']);
+  await importSubject(backend, { Protocolo: 3 });
   const email = await backend.createAccount();
   await device.signIn(email);
   await downloadSubject(device, 'Arquivologia');
@@ -64,16 +51,11 @@ test('shows the badge of a question that the operator annulled after a sync', as
   device,
   backend,
 }) => {
-  await importSubject(backend, ['Item a anular.']);
+  await importSubject(backend, { Protocolo: 1 });
   await device.signIn(await backend.createAccount());
   await downloadSubject(device, 'Arquivologia');
-  const question = await backend.database
-    .selectFrom('questions')
-    .select('id')
-    .where('stem', '=', 'Item a anular.')
-    .executeTakeFirstOrThrow();
 
-  await backend.runAdminCommand('annul-question', question.id);
+  await annulQuestion(backend, 'Item 1.');
   await syncNow(device);
 
   await device.setAirplaneMode(true);
@@ -84,7 +66,7 @@ test('shows the badge of a question that the operator annulled after a sync', as
 test('lists a newly imported subject without an app update', async ({ device, backend }) => {
   await device.signIn(await backend.createAccount());
 
-  await importSubject(backend, ['Primeiro item.']);
+  await importSubject(backend, { Protocolo: 1 });
   await syncNow(device);
 
   await expect(await findSubjectCard(device, 'Arquivologia')).toContainText(

@@ -14,6 +14,7 @@ export function createFakeReminderService(): FakeReminderService {
     schedule: null,
     simulateTap: () => tapListeners.forEach((listener) => listener()),
     requestPermission: async () => reminders.isPermissionGranted,
+    hasPermission: async () => reminders.isPermissionGranted,
     async scheduleReminder(schedule) {
       reminders.schedule = schedule;
     },

@@ -75,6 +75,16 @@ describe('the reminder schedule', () => {
     await waitFor(() => expect(reminders.schedule).toBeNull());
   });
 
+  it('is cancelled after the permission is revoked in the system settings', async () => {
+    const { reminders } = await startWithReminder();
+
+    setAppState('background');
+    reminders.isPermissionGranted = false;
+    setAppState('active');
+
+    await waitFor(() => expect(reminders.schedule).toBeNull());
+  });
+
   it('is off for the next user of the device', async () => {
     const app = await startWithReminder();
     app.server.accounts.createAccount({ email: 'bia@example.com' });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ignoreError } from '../../lib/appError';
 import { useAppContext } from '../../store/appContext';
 import { showToast } from '../../store/toastStore';
+import { useIsForeground } from '../useIsForeground';
 import { useSetting } from '../useSettings';
 
 /**
  * Applies the reminder settings and the language to the scheduled notification, and turns the
- * reminder off when the session ends.
+ * reminder off when its permission is revoked or the session ends.
  */
 export function useReminderSchedule(): void {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function useReminderSchedule(): void {
   const { reminders } = services;
   const isEnabled = useSetting('isReminderEnabled');
   const time = useSetting('reminderTime');
+  const isForeground = useIsForeground();
 
   // Running at launch too restores the alarm that Android removes when an app is force-stopped.
   useEffect(() => {
@@ -26,6 +28,14 @@ export function useReminderSchedule(): void {
       : reminders.cancelReminder();
     pendingUpdate.catch(() => showToast(t('account.reminder.failed')));
   }, [isEnabled, reminders, t, time]);
+
+  useEffect(() => {
+    async function disableReminderIfRevoked(): Promise<void> {
+      if (await reminders.hasPermission()) return;
+      await settings.updateSettings({ isReminderEnabled: false });
+    }
+    if (isEnabled && isForeground) disableReminderIfRevoked().catch(ignoreError);
+  }, [isEnabled, isForeground, reminders, settings]);
 
   // A subscription, because the signed-in screens unmount without rendering the signed-out state.
   useEffect(() => {

@@ -5,6 +5,11 @@ import type { ReminderService } from '../services/reminderService';
 const REMINDER_ID = 'review-reminder';
 const CHANNEL_ID = 'reminders';
 
+// From Android 13, only `status` also checks that the app's notifications are enabled.
+function isGranted({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === Notifications.PermissionStatus.GRANTED;
+}
+
 /** Sets no notification handler, so the reminder is not shown while the app is in the foreground. */
 export const notificationReminderService: ReminderService = {
   async requestPermission(channelName) {
@@ -13,10 +18,10 @@ export const notificationReminderService: ReminderService = {
       name: channelName,
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    // From Android 13, only `status` also checks that the app's notifications are enabled.
-    const { status } = await Notifications.requestPermissionsAsync();
-    return status === Notifications.PermissionStatus.GRANTED;
+    return isGranted(await Notifications.requestPermissionsAsync());
   },
+
+  hasPermission: async () => isGranted(await Notifications.getPermissionsAsync()),
 
   async scheduleReminder({ time, title, body }) {
     await Notifications.scheduleNotificationAsync({

@@ -6,6 +6,8 @@ export type ReminderSchedule = { time: TimeOfDay; title: string; body: string };
 export type ReminderService = {
   /** Prompts when the system allows it. `channelName` is shown in Android's settings. */
   requestPermission: (channelName: string) => Promise<boolean>;
+  /** Never prompts. */
+  hasPermission: () => Promise<boolean>;
   /** Replaces the scheduled reminder, if any. */
   scheduleReminder: (schedule: ReminderSchedule) => Promise<void>;
   cancelReminder: () => Promise<void>;

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import {
   MAX_MOCK_QUESTION_COUNT,
   MIN_MOCK_QUESTION_COUNT,
+  resolveMockExamConflict,
   shouldReplaceMockExam,
   type MockExam,
   type OptionKey,
@@ -149,7 +150,13 @@ export async function openMockExamRepository(
       return sortByNewestStart(exams).map((exam) => computeMockResults(exam, updates));
     },
     uploader: records.uploader,
-    mergeExam: (exam) => records.mergeRecord(exam.id, exam, shouldReplaceMockExam),
+    async mergeExam(serverExam) {
+      await records.mergeRecord(serverExam.id, serverExam, shouldReplaceMockExam);
+      // `mergeRecord` skips an exam with unsent edits, which could be submitted before its upload.
+      if (records.uploader.queueState.getState().unsentIds.includes(serverExam.id)) {
+        await editRunningExam(serverExam.id, (exam) => resolveMockExamConflict(exam, serverExam));
+      }
+    },
     async pinSyncedExams() {
       for (const { exam } of state.getState().runningExams) await index.pinExam(exam);
     },

@@ -62,6 +62,21 @@ describe('an exam on two devices', () => {
     },
   );
 
+  it("receives the other device's answers when it is edited during a slow sync", async () => {
+    const { server, phone, tablet, examId } = await startWithSharedExam();
+    await selectOptions(tablet, examId, 'AAA');
+    await syncDevices(tablet);
+    const fault = server.injectFault({ type: 'holdResponse', route: 'GET /sync' });
+    const pendingSync = syncDevices(phone);
+    await fault.waitForRequest();
+
+    await selectOptionA(phone, examId, 'crase-10');
+    fault.removeFault();
+    await pendingSync;
+
+    expect(countRunningAnswers(phone)).toBe(4);
+  });
+
   it('does not restore a cleared answer from an outdated copy', async () => {
     const { phone, tablet, examId } = await startWithSharedExam();
     await selectOptions(phone, examId, 'A');

@@ -5,6 +5,7 @@ import { createApi } from '../../lib/api/createApi';
 import { AppError, getErrorCode, ignoreError } from '../../lib/appError';
 import type { DataServices } from '../../lib/services/dataServices';
 import { openUserSession, type Credentials, type UserData, type UserSession } from '../userData';
+import { waitWithTimeout } from '../waitWithTimeout';
 import type { AuthStorage, PendingCode } from './authStorage';
 
 const SIGN_OUT_UPLOAD_TIMEOUT_MS = 5_000;
@@ -86,13 +87,7 @@ export function createSessionManager(
     prepareSignOut: async () => {
       if (!session) return 0;
       const { sync } = session.userData;
-      await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, SIGN_OUT_UPLOAD_TIMEOUT_MS);
-        void sync.uploadNow().then(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-      });
+      await waitWithTimeout(sync.uploadNow(), SIGN_OUT_UPLOAD_TIMEOUT_MS);
       return sync.state.getState().unsentItemCount;
     },
     signOut: () =>

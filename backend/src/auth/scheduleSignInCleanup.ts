@@ -8,7 +8,7 @@ const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Deletes expired codes and tokens when `server` starts listening, and hourly until it closes. */
 export function scheduleSignInCleanup(server: FastifyInstance, database: Database): void {
-  let timer: NodeJS.Timeout | undefined;
+  let stopTimer = () => {};
   let latestCleanup: Promise<void> | undefined;
 
   function startCleanup(): void {
@@ -19,11 +19,12 @@ export function scheduleSignInCleanup(server: FastifyInstance, database: Databas
 
   server.addHook('onListen', () => {
     startCleanup();
-    timer = setInterval(startCleanup, CLEANUP_INTERVAL_MS);
+    const timer = setInterval(startCleanup, CLEANUP_INTERVAL_MS);
+    stopTimer = () => clearInterval(timer);
   });
 
   server.addHook('preClose', async () => {
-    clearInterval(timer);
+    stopTimer();
     await latestCleanup;
   });
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Profile } from '@certame/contract';
+import type { Profile, ServerErrorCode } from '@certame/contract';
 
 import { createApi } from '../lib/api/createApi';
 import type { DataServices } from '../lib/services/dataServices';
@@ -49,7 +49,7 @@ export type UserSession = {
 export async function openUserSession(
   services: DataServices,
   { token, profile }: Credentials,
-  onUnauthorized: () => void,
+  onUnauthorized: (errorCode: ServerErrorCode) => void,
 ): Promise<UserSession> {
   const { apiUrl, clock, crypto, billing, network } = services;
   const abortController = new AbortController();

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ServerErrorCode } from '@certame/contract';
+
 import { createApi } from '../../lib/api/createApi';
-import { AppError, getErrorCode, ignoreError } from '../../lib/appError';
+import { AppError, ignoreError } from '../../lib/appError';
 import type { DataServices } from '../../lib/services/dataServices';
 import { openUserSession, type Credentials, type UserData, type UserSession } from '../userData';
 import { waitWithTimeout } from '../waitWithTimeout';
@@ -31,7 +33,7 @@ export function createSessionManager(
 
   /** Unlike the session's own client, this one is not aborted when the session closes. */
   function createAccountApi(token: string) {
-    const onUnauthorized = () => handleUnauthorized(token);
+    const onUnauthorized = (errorCode: ServerErrorCode) => handleUnauthorized(token, errorCode);
     return createApi({ baseUrl: services.apiUrl, token, onUnauthorized }).account;
   }
 
@@ -42,20 +44,10 @@ export function createSessionManager(
     await endedSession?.closeSession();
   }
 
-  /** True only if the API says so: any other failure keeps the user's unsent data. */
-  function isAccountDeleted(token: string): Promise<boolean> {
-    return createAccountApi(token)
-      .getProfile()
-      .then(
-        () => false,
-        (error: unknown) => getErrorCode(error) === 'account_deleted',
-      );
-  }
-
-  function handleUnauthorized(token: string): void {
+  function handleUnauthorized(token: string, errorCode: ServerErrorCode): void {
     void mutex.runExclusive(async () => {
       if (session?.token !== token) return;
-      if (await isAccountDeleted(token)) return eraseSession(session).catch(ignoreError);
+      if (errorCode === 'account_deleted') return eraseSession(session).catch(ignoreError);
       // If the removal fails, the server refuses the token again at the next launch.
       await authStorage.removeAuth().catch(ignoreError);
       await endSession('unauthorized');
@@ -79,8 +71,8 @@ export function createSessionManager(
   return {
     startSession: (credentials: Credentials) =>
       mutex.runExclusive(async () => {
-        session = await openUserSession(services, credentials, () =>
-          handleUnauthorized(credentials.token),
+        session = await openUserSession(services, credentials, (errorCode) =>
+          handleUnauthorized(credentials.token, errorCode),
         );
         state.setState({ userData: session.userData, pendingCode: null, signOutReason: null });
       }),

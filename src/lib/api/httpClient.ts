@@ -12,7 +12,7 @@ export type HttpClientOptions = {
   token?: string;
   /** Once aborted, the client sends no request and delivers no response. */
   signal?: AbortSignal;
-  onUnauthorized?: () => void;
+  onUnauthorized?: (errorCode: ServerErrorCode) => void;
   /** Called after each request that was not cancelled. A captive portal is not the API. */
   onRequestSettled?: (isApiReachable: boolean) => void;
 };
@@ -70,7 +70,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     if (!isErrorResponse(data)) {
       throw new AppError('invalid_response', `Non-API body with status ${status}: ${config.url}`);
     }
-    if (status === 401) options.onUnauthorized?.();
+    if (status === 401) options.onUnauthorized?.(data.code);
     throw new AppError(data.code, data.message, { status });
   }
 

@@ -11,12 +11,12 @@ import { Page } from '../../components/ui/Page';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { Tag } from '../../components/ui/Tag';
 import { Typography } from '../../components/ui/Typography';
-import { useAccessLevel } from '../../hooks/premium/useAccessLevel';
+import { useEntitlement } from '../../hooks/premium/useEntitlement';
 
 export function AccountScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSubscriber = useAccessLevel() !== 'free';
+  const isSubscriber = useEntitlement()?.premium === true;
   return (
     <Page header={<TabHeader title={t('common.tabs.account')} />}>
       <ProfileCard onPress={() => navigation.navigate('ProfileEdit')} />

@@ -1,12 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { GAP } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
-import { getOptionFrameStyle } from '../question/optionAppearance';
 import type { Choice } from '../ui/choice';
 import { Row } from '../ui/Flex';
 import { FormField, type FormFieldProps } from '../ui/FormField';
-import { Touchable } from '../ui/Touchable';
+import { RadioOption } from '../ui/RadioOption';
 import { Typography } from '../ui/Typography';
 
 const SAMPLE_TEXT = 'Aa';
@@ -20,7 +18,6 @@ type Props<Value> = FormFieldProps & {
 
 /** A few choices that share the width of one row. They wrap at a large font scale. */
 export function SegmentedField<Value>({ choices, value, onChange, ...fieldProps }: Props<Value>) {
-  const palette = usePalette();
   return (
     <FormField {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} align="stretch" isWrapping>
@@ -28,16 +25,12 @@ export function SegmentedField<Value>({ choices, value, onChange, ...fieldProps 
           const isSelected = choiceValue === value;
           const isSample = sampleFontSize !== undefined;
           return (
-            <Touchable
+            <RadioOption
               key={label}
-              role="radio"
               aria-label={label}
-              aria-checked={isSelected}
+              isSelected={isSelected}
               onPress={() => onChange(choiceValue)}
-              style={[
-                styles.segment,
-                getOptionFrameStyle(palette, isSelected ? 'selected' : 'idle'),
-              ]}
+              style={styles.segment}
             >
               <Typography
                 variant={isSample ? 'pageTitle' : 'label'}
@@ -47,7 +40,7 @@ export function SegmentedField<Value>({ choices, value, onChange, ...fieldProps 
               >
                 {isSample ? SAMPLE_TEXT : label}
               </Typography>
-            </Touchable>
+            </RadioOption>
           );
         })}
       </Row>
@@ -56,10 +49,5 @@ export function SegmentedField<Value>({ choices, value, onChange, ...fieldProps 
 }
 
 const styles = StyleSheet.create({
-  segment: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: GAP.sm,
-  },
+  segment: { flexGrow: 1, paddingHorizontal: GAP.sm },
 });

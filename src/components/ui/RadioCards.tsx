@@ -1,9 +1,10 @@
-import { CONTROL_HEIGHT, CORNER, GAP } from '../../theme/tokens';
-import { createThemedStyles } from '../../theme/usePalette';
+import { StyleSheet } from 'react-native';
+
+import { GAP } from '../../theme/tokens';
 import type { Choice } from './choice';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { RadioOption } from './RadioOption';
 import { Typography } from './Typography';
 
 type Props<Value> = {
@@ -16,18 +17,16 @@ type Props<Value> = {
 };
 
 export function RadioCards<Value>({ label, choices, value, onChange }: Props<Value>) {
-  const styles = useStyles();
   return (
     <Column role="radiogroup" aria-label={label} gap="sm">
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={choice.label}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.card, isSelected && styles.selected]}
+            style={styles.card}
           >
             <Row isExpanded isWrapping justify="space-between">
               <Column style={styles.labels}>
@@ -49,25 +48,14 @@ export function RadioCards<Value>({ label, choices, value, onChange }: Props<Val
               tone={isSelected ? 'action' : 'neutral'}
               size={22}
             />
-          </Touchable>
+          </RadioOption>
         );
       })}
     </Column>
   );
 }
 
-const useStyles = createThemedStyles((palette) => ({
-  card: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.md,
-    paddingHorizontal: GAP.lg,
-    paddingVertical: GAP.md,
-    borderWidth: 1.5,
-    borderColor: palette.outline,
-    borderRadius: CORNER.card,
-  },
-  selected: { borderColor: palette.action.text, backgroundColor: palette.action.tint },
+const styles = StyleSheet.create({
+  card: { gap: GAP.md, paddingVertical: GAP.md },
   labels: { flexShrink: 1 },
-}));
+});

@@ -1,16 +1,35 @@
-import type { ChunkReference } from '@certame/contract';
+import type { Chunk, ChunkReference } from '@certame/contract';
 
 import { splitIntoBatches } from '../../domain/content/chunkBatches';
 import { excludeHashes, listHashes } from '../../domain/content/packChunks';
 import type { ChunkCache } from './chunkCache';
 
-/** Reads the stored chunks and fetches the others. Resolves to their content by hash. */
-async function loadContents(chunkCache: ChunkCache, chunks: ChunkReference[]) {
-  const loadedChunks = await chunkCache.readChunks(listHashes(chunks));
-  for (const batch of splitIntoBatches(excludeHashes(chunks, listHashes(loadedChunks)))) {
-    loadedChunks.push(...(await chunkCache.fetchChunks(listHashes(batch))));
+type ContentReader = (hash: string) => Promise<string>;
+
+function indexContents(chunks: Chunk[]): Map<string, string> {
+  return new Map(chunks.map(({ hash, content }) => [hash, content]));
+}
+
+async function fetchContents(chunkCache: ChunkCache, chunks: ChunkReference[]) {
+  const fetchedChunks: Chunk[] = [];
+  for (const batch of splitIntoBatches(chunks)) {
+    fetchedChunks.push(...(await chunkCache.fetchChunks(listHashes(batch))));
   }
-  return new Map(loadedChunks.map(({ hash, content }) => [hash, content]));
+  return indexContents(fetchedChunks);
+}
+
+/** Shares one storage read and one fetch among `chunks`. A stored chunk never waits for the fetch. */
+function createContentReader(chunkCache: ChunkCache, chunks: ChunkReference[]): ContentReader {
+  let pendingRead: Promise<Map<string, string>> | undefined;
+  let pendingFetch: Promise<Map<string, string>> | undefined;
+  return async (hash) => {
+    pendingRead ??= chunkCache.readChunks(listHashes(chunks)).then(indexContents);
+    const storedContents = await pendingRead;
+    const storedContent = storedContents.get(hash);
+    if (storedContent !== undefined) return storedContent;
+    pendingFetch ??= fetchContents(chunkCache, excludeHashes(chunks, [...storedContents.keys()]));
+    return (await pendingFetch).get(hash) ?? '';
+  };
 }
 
 /**
@@ -25,9 +44,9 @@ export function createChunkLoader<Value>(
   /** Least recently used first. */
   const valueByHash = new Map<string, Promise<Value>>();
 
-  async function decodeChunk(hash: string, contentsPromise: Promise<Map<string, string>>) {
+  async function decodeChunk(hash: string, readContent: ContentReader) {
     try {
-      return decodeContent((await contentsPromise).get(hash) ?? '');
+      return decodeContent(await readContent(hash));
     } catch (error) {
       valueByHash.delete(hash);
       throw error;
@@ -36,9 +55,9 @@ export function createChunkLoader<Value>(
 
   function loadChunks(chunks: ChunkReference[]): Promise<Value[]> {
     const missingChunks = chunks.filter(({ hash }) => !valueByHash.has(hash));
-    const contentsPromise = loadContents(chunkCache, missingChunks);
+    const readContent = createContentReader(chunkCache, missingChunks);
     const values = chunks.map(({ hash }) => {
-      const value = valueByHash.get(hash) ?? decodeChunk(hash, contentsPromise);
+      const value = valueByHash.get(hash) ?? decodeChunk(hash, readContent);
       valueByHash.delete(hash);
       valueByHash.set(hash, value);
       return value;

@@ -1,6 +1,4 @@
-import type { UpdatedSubject } from '../content/publishing/publication';
-
-type ImportCounts = { addedCount: number; changedCount: number; unchangedCount: number };
+import type { ImportCounts, UpdatedSubject } from '../content/publishing/publication';
 
 export function formatCounts({ addedCount, changedCount, unchangedCount }: ImportCounts): string {
   return `${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged`;

@@ -98,6 +98,12 @@ describe('publication', () => {
     });
   });
 
+  it('refuses an unimported figure in one line that starts like a code block', async () => {
+    expect(await listProblems(importMarkdown('~~~ ![Mapa [1]](a.png)'))).toEqual([
+      expect.stringContaining('write figure "a.png" as'),
+    ]);
+  });
+
   it('leaves image syntax inside code alone', async () => {
     await importMarkdown('O que faz `![alt](a.png)`?');
 
@@ -147,7 +153,10 @@ describe('refusals', () => {
     });
     await getDatabase().deleteFrom('chunks').execute();
 
-    const pendingImport = importFiles({ 'a.csv': buildRowsCsv([{ ...row, status: 'active' }]) });
+    const pendingImport = importFiles(
+      { 'a.csv': buildRowsCsv([{ ...row, status: 'active' }]) },
+      { restore: true },
+    );
 
     await expect(pendingImport).rejects.toThrow('is no longer stored');
   });

@@ -114,6 +114,52 @@ describe('by text', () => {
   });
 });
 
+describe('a corrected exam', () => {
+  it.each([{ board: 'Beta' }, { year: '2020' }, { exam_name: 'Outra' }])(
+    'refuses a row with an id whose only change is %o',
+    async (correction) => {
+      await importRows([{ id: '1' }]);
+
+      expect(await listProblems(importRows([{ id: '1', ...correction }]))).toEqual([
+        expect.stringMatching(/row 2: .*same text as question q1.*export-questions.*--append/),
+      ]);
+    },
+  );
+
+  it('refuses a row without ids whose only change is the year', async () => {
+    await importRows([{ year: '2020' }]);
+
+    expect(await listProblems(importRows([{ year: '2021' }]))).toEqual([
+      expect.stringContaining('same text as question q1'),
+    ]);
+  });
+
+  it('adds the same question to a second exam with the append option', async () => {
+    await importRows([{ id: '1', exam_name: 'Técnico' }]);
+
+    const summary = await importRows([{ id: '1', exam_name: 'Analista' }], { append: true });
+
+    expect(summary).toMatchObject({ addedCount: 1, changedCount: 0 });
+  });
+
+  it('accepts two exams of one import that share a question', async () => {
+    const summary = await importFiles({
+      'a.csv': buildRowsCsv([{ id: '1', exam_name: 'Técnico' }]),
+      'b.csv': buildRowsCsv([{ id: '1', exam_name: 'Analista' }]),
+    });
+
+    expect(summary.addedCount).toBe(2);
+  });
+
+  it("edits only the row's exam when two exams share a question", async () => {
+    await importRows([{ exam_name: 'Técnico' }, { exam_name: 'Analista' }]);
+
+    await importRows([{ exam_name: 'Analista', answer_key: 'C' }]);
+
+    expect(await listQuestions()).toMatchObject([{ answerKey: 'A' }, { answerKey: 'C' }]);
+  });
+});
+
 describe('duplicates', () => {
   it.each([
     [
@@ -170,6 +216,14 @@ describe('what a file omits', () => {
     ]);
   });
 
+  it('refuses to drop an option because the file lacks its column', async () => {
+    await importRows([{ id: '1' }]);
+
+    expect(await listProblems(importRows([{ id: '1', option_e: undefined }]))).toEqual([
+      'a.csv, row 2: column option_e is missing, and question q1 uses it',
+    ]);
+  });
+
   it.each(['annulled', 'removed'] as const)(
     'keeps a question %s when its row has no status',
     async (status) => {
@@ -181,21 +235,50 @@ describe('what a file omits', () => {
   );
 });
 
-describe('reactivation', () => {
-  it('restores and counts a removed question whose row says active', async () => {
+describe('restoring', () => {
+  it.each([
+    ['annulled', 'active'],
+    ['removed', 'active'],
+    ['removed', 'annulled'],
+  ] as const)('refuses to change a question from %s to %s', async (publishedStatus, status) => {
+    await importRows([{ id: '1' }]);
+    await setQuestionStatus(getDatabase(), 'q1', publishedStatus);
+
+    expect(await listProblems(importRows([{ id: '1', status }]))).toEqual([
+      expect.stringMatching(/row 2: question q1 .*--restore/),
+    ]);
+  });
+
+  it('restores a removed question with the restore option', async () => {
     await importRows([{ id: '1' }]);
     await setQuestionStatus(getDatabase(), 'q1', 'removed');
 
-    const summary = await importRows([{ id: '1', status: 'active' }]);
+    await importRows([{ id: '1', status: 'active' }], { restore: true });
 
-    expect(summary.reactivatedCount).toBe(1);
     expect(await listQuestions()).toMatchObject([{ id: 'q1', status: 'active' }]);
   });
 
-  it('activates a question whose key changes from X to a letter', async () => {
+  it('keeps a question removed when its key is X', async () => {
+    await importRows([{ answer_key: 'X' }]);
+    await setQuestionStatus(getDatabase(), 'q1', 'removed');
+
     await importRows([{ answer_key: 'X' }]);
 
-    await importRows([{ answer_key: 'B' }]);
+    expect(await listQuestions()).toEqual([]);
+  });
+
+  it('refuses a key that changes from X to a letter', async () => {
+    await importRows([{ answer_key: 'X' }]);
+
+    expect(await listProblems(importRows([{ answer_key: 'B' }]))).toEqual([
+      expect.stringContaining('--restore'),
+    ]);
+  });
+
+  it('activates a question whose key changes from X to a letter, with the restore option', async () => {
+    await importRows([{ answer_key: 'X' }]);
+
+    await importRows([{ answer_key: 'B' }], { restore: true });
 
     expect(await listQuestions()).toMatchObject([{ status: 'active', answerKey: 'B' }]);
   });

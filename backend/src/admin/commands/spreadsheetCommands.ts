@@ -24,6 +24,7 @@ Examples:
 type ImportFlags = {
   dryRun?: boolean;
   append?: boolean;
+  restore?: boolean;
   encoding: string;
   subject?: string;
   board?: string;
@@ -46,9 +47,6 @@ async function runImport(context: CommandContext, filePaths: string[], flags: Im
   for (const notice of summary.notices) context.printLine(notice);
   context.printLine(formatOutcome(summary.updatedSubjects, options));
   context.printLine(`Questions: ${formatCounts(summary)}.`);
-  if (summary.reactivatedCount > 0) {
-    context.printLine(`Annulled or removed questions made active: ${summary.reactivatedCount}.`);
-  }
 }
 
 export function registerSpreadsheetCommands(program: Command, context: CommandContext): void {
@@ -57,7 +55,8 @@ export function registerSpreadsheetCommands(program: Command, context: CommandCo
     .description('validate spreadsheets and publish their questions')
     .argument('<files...>', 'CSV or XLSX files')
     .option('--dry-run', 'validate and count, but publish nothing')
-    .option('--append', 'let rows without ids add questions to a published exam')
+    .option('--append', 'add rows that look like corrections as new questions')
+    .option('--restore', 'let rows undo an annulment or a removal')
     .option('--encoding <name>', 'CSV encoding, such as windows-1252', parseEncodingOption, 'utf-8')
     .optionsGroup('Values for a missing column or an empty cell:')
     .option('--subject <name>', 'subject', parseNameOption)

@@ -8,12 +8,16 @@ import type { Database } from '../../database/createDatabase';
 import type { GuideSectionRecord } from '../../database/tables/contentTables';
 import { InvalidContentError, InvalidValueError } from '../contentErrors';
 import { createFigureImporter, type FigureImporter } from '../figures/figureImporter';
-import type { Publication, PublicationOptions, UpdatedSubject } from '../publishing/publication';
+import type {
+  ImportCounts,
+  Publication,
+  PublicationOptions,
+  UpdatedSubject,
+} from '../publishing/publication';
 import { runPublication } from '../publishing/runPublication';
 import { parseGuide, parseSection } from './parseGuide';
 import { resolveReferences } from './resolveReferences';
 
-type GuideCounts = { addedCount: number; changedCount: number; unchangedCount: number };
 type Guide = { subjectId: string; topicId: string; title: string; sections: GuideSectionRecord[] };
 type GuideImport = { publication: Publication; figureImporter: FigureImporter; problems: string[] };
 
@@ -59,7 +63,7 @@ async function readGuide(
 }
 
 /** Returns the count to which the guide belongs. */
-async function saveGuide(publication: Publication, guide: Guide): Promise<keyof GuideCounts> {
+async function saveGuide(publication: Publication, guide: Guide): Promise<keyof ImportCounts> {
   const { subjectId, topicId, title, sections } = guide;
   const published = await publication.database
     .selectFrom('guides')
@@ -83,7 +87,7 @@ export async function importGuides(
   database: Database,
   directory: string,
   options: PublicationOptions = {},
-): Promise<GuideCounts & { updatedSubjects: UpdatedSubject[] }> {
+): Promise<ImportCounts & { updatedSubjects: UpdatedSubject[] }> {
   const filePaths = await listGuideFiles(directory);
   const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0 };
 

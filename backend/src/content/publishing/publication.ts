@@ -21,4 +21,6 @@ export type Publication = {
 
 export type PublicationOptions = { dryRun?: boolean; onProgress?: ProgressListener };
 
+export type ImportCounts = { addedCount: number; changedCount: number; unchangedCount: number };
+
 export type UpdatedSubject = { name: string; version: number };

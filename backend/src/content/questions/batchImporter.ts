@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { InvalidValueError } from '../contentErrors';
 import { createFigureImporter } from '../figures/figureImporter';
-import type { Publication } from '../publishing/publication';
+import type { ImportCounts, Publication } from '../publishing/publication';
 import { rebuildFilledChunks } from '../publishing/rebuildTopicChunks';
 import { saveQuestions, type QuestionChange } from '../publishing/saveQuestions';
 import { FORMATTED_COLUMNS } from '../spreadsheets/columns';
@@ -21,23 +21,33 @@ import {
   type QuestionMatcher,
 } from './questionMatcher';
 
-export type RowCounts = {
-  addedCount: number;
-  changedCount: number;
-  unchangedCount: number;
-  /** Changed rows that made an annulled or removed question active again. */
-  reactivatedCount: number;
-};
+const CORRECTION_HELP =
+  'To correct a question, run export-questions and edit that file; to add one, pass --append';
 
 /** The importer adds to `counts` and `problems`. */
-type BatchImporterOptions = { append: boolean; counts: RowCounts; problems: string[] };
+type BatchImporterOptions = {
+  append: boolean;
+  restore: boolean;
+  counts: ImportCounts;
+  problems: string[];
+};
+
+/** A file that predates an annulment or a removal must not undo it. */
+function assertNotRestored({ draft, published }: QuestionChange): void {
+  if (!published || draft.status === published.status) return;
+  if (published.status === 'removed' || draft.status === 'active') {
+    throw new InvalidValueError(
+      `question ${published.id} is ${published.status}, and the row would make it ${draft.status}. To keep it ${published.status}, write that in the status column; to change it, pass --restore`,
+    );
+  }
+}
 
 export type BatchImporter = Awaited<ReturnType<typeof createBatchImporter>>;
 
 /** Validates, matches and saves the rows of one import, a batch at a time. */
 export async function createBatchImporter(
   publication: Publication,
-  { append, counts, problems }: BatchImporterOptions,
+  { append, restore, counts, problems }: BatchImporterOptions,
 ) {
   const { database } = publication;
   const figureImporter = createFigureImporter(database);
@@ -75,21 +85,29 @@ export async function createBatchImporter(
     return rows;
   }
 
-  /** Without an id, a corrected question cannot be told from a new one. */
-  function assertRowCanBeAdded({ fields, keys }: KeyedRow): void {
-    if (append || fields.operator_id !== null || !publishedExamHashes.has(keys.exam_hash)) return;
-    throw new InvalidValueError(
-      `the row has no id and would add a question to the published exam "${fields.exam_name}". To correct a question, run export-questions and edit that file; to add one, pass --append`,
-    );
+  /** Refuses a new row that could be a correction of a published question. */
+  function assertNotCorrection(matcher: QuestionMatcher, row: KeyedRow): void {
+    const original = matcher.findInOtherExam(row);
+    if (original) {
+      throw new InvalidValueError(
+        `the row has the same text as question ${original.id} of "${original.exam_name}" (${original.year}), but another board, year or exam name. ${CORRECTION_HELP}`,
+      );
+    }
+    if (row.fields.operator_id === null && publishedExamHashes.has(row.keys.exam_hash)) {
+      throw new InvalidValueError(
+        `the row has no id and would add a question to the published exam "${row.fields.exam_name}". ${CORRECTION_HELP}`,
+      );
+    }
   }
 
   async function matchRow(matcher: QuestionMatcher, row: KeyedRow): Promise<QuestionChange> {
     const published = matcher.findPublishedQuestion(row);
-    if (!published) assertRowCanBeAdded(row);
+    if (!published && !append) assertNotCorrection(matcher, row);
     const draft = published
       ? await buildUpdatedDraft(publication, row, published)
       : await buildNewDraft(publication, row);
     matcher.recordMatch(row, draft);
+    if (!restore) assertNotRestored({ draft, published });
     return { draft, published };
   }
 
@@ -107,19 +125,13 @@ export async function createBatchImporter(
     return matches;
   }
 
-  function countChange({ draft, published }: QuestionChange): void {
-    counts[published ? 'changedCount' : 'addedCount'] += 1;
-    const isReactivated = published && published.status !== 'active' && draft.status === 'active';
-    if (isReactivated) counts.reactivatedCount += 1;
-  }
-
   async function listChanges(rows: KeyedRow[]): Promise<QuestionChange[]> {
     const matches = await matchRows(rows);
     const changes = matches.filter(
       ({ draft, published }) => !published || !isDraftUnchanged(draft, published),
     );
     counts.unchangedCount += matches.length - changes.length;
-    changes.forEach(countChange);
+    for (const { published } of changes) counts[published ? 'changedCount' : 'addedCount'] += 1;
     return changes;
   }
 

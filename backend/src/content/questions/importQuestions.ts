@@ -6,12 +6,17 @@ import type { Database } from '../../database/createDatabase';
 import { waitForAll } from '../../database/waitForAll';
 import { sumValues } from '../collections';
 import { InvalidContentError } from '../contentErrors';
-import type { Publication, PublicationOptions, UpdatedSubject } from '../publishing/publication';
+import type {
+  ImportCounts,
+  Publication,
+  PublicationOptions,
+  UpdatedSubject,
+} from '../publishing/publication';
 import { runPublication } from '../publishing/runPublication';
 import { readSheetRows } from '../spreadsheets/readSheetRows';
 import type { ColumnDefaults } from '../spreadsheets/sheetHeader';
 import type { Diagnostics, SheetRow } from '../spreadsheets/sheetRow';
-import { createBatchImporter, type BatchImporter, type RowCounts } from './batchImporter';
+import { createBatchImporter, type BatchImporter } from './batchImporter';
 
 const ROWS_PER_BATCH = 500;
 /** Ends the import of a large file in which every row has the same mistake. */
@@ -20,12 +25,14 @@ const MAX_PROBLEM_COUNT = 10_000;
 export type ImportOptions = PublicationOptions & {
   /** Encoding of CSV files. */
   encoding?: string;
-  /** Lets rows without ids add questions to an exam that is already published. */
+  /** Adds the new rows that could be corrections of published questions. */
   append?: boolean;
+  /** Lets rows undo an annulment or a removal. */
+  restore?: boolean;
   defaults?: ColumnDefaults;
 };
 
-export type ImportSummary = RowCounts & { updatedSubjects: UpdatedSubject[]; notices: string[] };
+export type ImportSummary = ImportCounts & { updatedSubjects: UpdatedSubject[]; notices: string[] };
 
 function getFileSize(filePath: string): number {
   const stats = statSync(filePath, { throwIfNoEntry: false });
@@ -84,13 +91,13 @@ export async function importQuestions(
   filePaths: string[],
   options: ImportOptions = {},
 ): Promise<ImportSummary> {
-  const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0, reactivatedCount: 0 };
+  const counts = { addedCount: 0, changedCount: 0, unchangedCount: 0 };
   const problems: string[] = [];
   const notices: string[] = [];
 
   async function importFiles(publication: Publication): Promise<void> {
-    const append = options.append ?? false;
-    const importer = await createBatchImporter(publication, { append, counts, problems });
+    const { append = false, restore = false } = options;
+    const importer = await createBatchImporter(publication, { append, restore, counts, problems });
     const batches = readBatches(filePaths, options, { problems, notices });
     try {
       await importBatches(importer, batches);

@@ -24,6 +24,7 @@ export type QuestionRow = {
   subjectName: string;
   topicName: string | null;
   boardName: string;
+  /** Null when the status cell is empty. */
   status: QuestionStatus | null;
   fields: Pick<
     QuestionRecord,
@@ -90,7 +91,7 @@ function readOptions(reader: CellReader): Pick<QuestionRecord, 'options' | 'type
 function readKeyAndStatus(reader: CellReader, optionCount: number) {
   const status = reader.readOptional('status', parseStatus);
   if (isAnnulledKey(reader.cells.answer_key ?? '')) {
-    return { answerKey: null, status: status === 'removed' ? status : ('annulled' as const) };
+    return { answerKey: null, status: status === 'active' ? ('annulled' as const) : status };
   }
   const readCell =
     status === null || status === 'active' ? reader.readRequired : reader.readOptional;

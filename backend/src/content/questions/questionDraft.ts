@@ -7,6 +7,7 @@ import { hashContent } from '../chunks/encodeChunks';
 import { InvalidValueError } from '../contentErrors';
 import type { Publication } from '../publishing/publication';
 import type { QuestionDraft } from '../publishing/saveQuestions';
+import { OPTION_COLUMNS, type Column } from '../spreadsheets/columns';
 import type { Taxonomy } from '../taxonomy';
 import type { QuestionRow } from './parseQuestionRow';
 
@@ -20,36 +21,32 @@ export type KeyedRow = QuestionRow & {
 export async function addRowKeys(taxonomy: Taxonomy, row: QuestionRow): Promise<KeyedRow> {
   const { year, exam_name: examName, passage, stem, options } = row.fields;
   const boardId = await taxonomy.getOrCreateBoardId(row.boardName);
-  const examHash = hashContent([boardId, year, normalizeName(examName)].join('\0'));
   const keys = {
     subject_id: await taxonomy.getOrCreateSubjectId(row.subjectName),
     board_id: boardId,
-    exam_hash: examHash,
-    text_hash: hashContent([examHash, passage, stem, ...options].join('\0')),
+    exam_hash: hashContent([boardId, year, normalizeName(examName)].join('\0')),
+    text_hash: hashContent([passage, stem, ...options].join('\0')),
   };
   return { ...row, keys };
 }
 
 /** An empty status cell does not undo `annul-question` or `remove-question`. */
-function resolveStatus(row: KeyedRow, published: QuestionRecord): QuestionStatus {
+function resolveStatus(row: KeyedRow, published?: QuestionRecord): QuestionStatus {
   if (row.status) return row.status;
-  const gainsKey = published.status === 'annulled' && published.answer_key === null;
-  return gainsKey ? 'active' : published.status;
+  if (published?.status === 'removed') return 'removed';
+  if (row.fields.answer_key === null) return 'annulled';
+  return published?.answer_key ? published.status : 'active';
 }
 
 function assertTextColumns({ location }: KeyedRow, published: QuestionRecord): void {
-  const { headers } = location.sheet;
-  const isUsedByColumn = {
-    passage: published.passage !== null,
-    option_a: published.options.length > 0,
-    text_format: published.text_format !== 'plain',
-  };
-  for (const [column, isUsed] of Object.entries(isUsedByColumn)) {
-    if (isUsed && !(column in headers)) {
-      throw new InvalidValueError(
-        `column ${column} is missing, and question ${published.id} uses it`,
-      );
-    }
+  const usedColumns: Column[] = OPTION_COLUMNS.slice(0, published.options.length);
+  if (published.passage !== null) usedColumns.push('passage');
+  if (published.text_format !== 'plain') usedColumns.push('text_format');
+  const missingColumn = usedColumns.find((column) => !location.sheet.headers[column]);
+  if (missingColumn) {
+    throw new InvalidValueError(
+      `column ${missingColumn} is missing, and question ${published.id} uses it`,
+    );
   }
 }
 
@@ -66,7 +63,7 @@ export async function buildNewDraft(
     id: `q${publication.lastQuestionNumber}`,
     number: publication.lastQuestionNumber,
     topic_id: await getOrCreateTopicId(publication, row),
-    status: row.status ?? 'active',
+    status: resolveStatus(row),
     ...row.fields,
     ...row.keys,
   };

@@ -40,6 +40,10 @@ function buildOperatorKey(operatorId: string | null, keys: KeyedRow['keys']): st
   return [keys.exam_hash, keys.subject_id, operatorId].join(' ');
 }
 
+function buildTextKey(keys: KeyedRow['keys']): string {
+  return `${keys.exam_hash} ${keys.text_hash}`;
+}
+
 /** Loads the published questions that one batch of rows could refer to. */
 export async function loadQuestionMatcher(
   database: Database,
@@ -48,10 +52,8 @@ export async function loadQuestionMatcher(
 ) {
   const candidates = await readCandidates(database, rows);
   const publishedById = new Map(candidates.map((question) => [question.id, question]));
-  const questionsByTextHash = groupItems<QuestionDraft, string>(
-    candidates,
-    (question) => question.text_hash,
-  );
+  const publishedByTextHash = groupItems(candidates, (question) => question.text_hash);
+  const questionsByTextKey = groupItems<QuestionDraft, string>(candidates, buildTextKey);
   const questionsByOperatorKey = new Map<string, QuestionDraft>(
     candidates.map((question) => [buildOperatorKey(question.operator_id, question), question]),
   );
@@ -78,11 +80,20 @@ export async function loadQuestionMatcher(
   }
 
   function findByText({ fields, keys }: KeyedRow): QuestionDraft | undefined {
-    const questions = questionsByTextHash.get(keys.text_hash) ?? [];
+    const questions = questionsByTextKey.get(buildTextKey(keys)) ?? [];
     const unmatched = questions.filter((question) => !matchedLocations.has(question.number));
     if (fields.operator_id === null) return unmatched[0] ?? questions[0];
     // Two different ids mean two questions, even with the same text.
     return unmatched.find((question) => [null, fields.operator_id].includes(question.operator_id));
+  }
+
+  /** Returns a published question with the text and id of a new row, and so of another exam. */
+  function findInOtherExam({ fields, keys }: KeyedRow): QuestionRecord | undefined {
+    const questions = publishedByTextHash.get(keys.text_hash) ?? [];
+    return questions.find(
+      (question) =>
+        question.operator_id === fields.operator_id && !matchedLocations.has(question.number),
+    );
   }
 
   /** Returns the published question that `row` refers to, or undefined if the row is new. */
@@ -104,11 +115,11 @@ export async function loadQuestionMatcher(
   function recordMatch(row: KeyedRow, draft: QuestionDraft): void {
     matchedLocations.set(draft.number, row.location);
     questionsByOperatorKey.set(buildOperatorKey(draft.operator_id, draft), draft);
-    if (!questionsByTextHash.has(draft.text_hash))
-      questionsByTextHash.set(draft.text_hash, [draft]);
+    const textKey = buildTextKey(draft);
+    if (!questionsByTextKey.has(textKey)) questionsByTextKey.set(textKey, [draft]);
   }
 
-  return { findPublishedQuestion, recordMatch };
+  return { findPublishedQuestion, findInOtherExam, recordMatch };
 }
 
 export type QuestionMatcher = Awaited<ReturnType<typeof loadQuestionMatcher>>;

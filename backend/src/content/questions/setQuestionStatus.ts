@@ -22,7 +22,7 @@ export function setQuestionStatus(
     if (published.status === status) return;
     if (published.status === 'removed') {
       throw new Error(
-        `Question ${published.id} is removed; import its row with a status to restore it`,
+        `Question ${published.id} is removed; to restore it, import its row with a status and --restore`,
       );
     }
     await saveQuestions(publication, [{ published, draft: { ...published, status } }]);

@@ -16,6 +16,7 @@ import { HttpError } from '../http/httpError';
 import type { RoutePlugin } from '../http/routePlugin';
 import { readCatalog, readManifest, type ConditionalDocument } from './documents';
 import { readChunks } from './readChunks';
+import { scheduleChunkCleanup } from './scheduleChunkCleanup';
 import { searchQuestions } from './search/searchQuestions';
 
 const NotModifiedSchema = Type.Null({ description: 'If-None-Match has the current ETag' });
@@ -38,6 +39,8 @@ function sendDocument(reply: FastifyReply, { etag, body }: ConditionalDocument):
 }
 
 export const contentRoutes: RoutePlugin = (server, { database }) => {
+  scheduleChunkCleanup(server, database);
+
   server.get(
     '/subjects',
     {

@@ -4,6 +4,7 @@ import type { PackTopic } from '@certame/contract';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { runPublication } from '../../src/content/publishing/runPublication';
 import { setQuestionStatus } from '../../src/content/questions/setQuestionStatus';
 import type { Cells } from '../../src/content/spreadsheets/columns';
 import { buildNumberedRows, listProblems, setUpContentFixture } from './contentFixture';
@@ -13,6 +14,7 @@ const {
   getDatabase,
   getFirstTopic,
   getJson,
+  getServer,
   importRows,
   listQuestionChunks,
   listQuestions,
@@ -119,7 +121,7 @@ describe('corrections', () => {
       await importRows(buildNumberedRows(510));
       const previousTopic = await getFirstTopic();
 
-      await importRows(buildNumberedRows(1, cells));
+      await importRows(buildNumberedRows(1, { question_id: 'q1', ...cells }));
 
       expect(await countNewChunks(previousTopic)).toEqual(expected);
     },
@@ -177,11 +179,13 @@ describe('corrections', () => {
 });
 
 describe('chunk retention', () => {
-  async function publishAfterDays(dayCount: number): Promise<void> {
+  async function restartServerAfterDays(dayCount: number): Promise<void> {
     await sql`
       update chunks set unreferenced_at = unreferenced_at - make_interval(days => ${dayCount})
     `.execute(getDatabase());
-    await importRows([{ id: 'other', subject: 'Ética' }]);
+    const instance = getServer().addInstance();
+    await instance.listen({ host: '127.0.0.1', port: 0 });
+    await instance.close();
   }
 
   it.each([
@@ -192,20 +196,30 @@ describe('chunk retention', () => {
     const [replacedChunk] = (await getFirstTopic()).questionChunks;
     await importRows([{ answer_key: 'C' }]);
 
-    await publishAfterDays(dayCount);
+    await restartServerAfterDays(dayCount);
 
     expect((await sendGet(`/chunks?hashes=${replacedChunk?.hash}`)).statusCode).toBe(
       expectedStatus,
     );
   });
 
+  it('keeps an expired chunk while a publication is running', async () => {
+    await importRows([{ answer_key: 'B' }]);
+    const [replacedChunk] = (await getFirstTopic()).questionChunks;
+    await importRows([{ answer_key: 'C' }]);
+
+    await runPublication(getDatabase(), () => restartServerAfterDays(8));
+
+    expect((await sendGet(`/chunks?hashes=${replacedChunk?.hash}`)).statusCode).toBe(200);
+  });
+
   it('keeps a replaced chunk that a later version references again', async () => {
     await importRows([{ id: '1', status: 'active' }]);
     const [indexChunk] = (await getFirstTopic()).indexChunks;
     await importRows([{ id: '1', status: 'annulled' }]);
-    await importRows([{ id: '1', status: 'active' }]);
+    await importRows([{ id: '1', status: 'active' }], { restore: true });
 
-    await publishAfterDays(8);
+    await restartServerAfterDays(8);
 
     expect((await sendGet(`/chunks?hashes=${indexChunk?.hash}`)).statusCode).toBe(200);
   });

@@ -6,6 +6,8 @@ import type { EncodedChunk } from '../chunks/encodeChunks';
 
 /** Lets a device finish the download of a manifest that has since been replaced. */
 const UNREFERENCED_CHUNK_RETENTION_DAYS = 7;
+/** Keeps one cleanup within the API's query timeout. */
+const MAX_CHUNKS_PER_CLEANUP = 5_000;
 
 export async function storeChunks(database: Database, chunks: EncodedChunk[]): Promise<void> {
   if (chunks.length === 0) return;
@@ -77,7 +79,15 @@ export async function replaceChunkReferences(
     where hash = any(${affectedHashes})`.execute(database);
 }
 
+/** Deletes nothing while a publication locks `content_state`, since it can reuse an expired chunk. */
 export async function deleteExpiredChunks(database: Database): Promise<void> {
-  const cutoff = sql<Date>`now() - make_interval(days => ${UNREFERENCED_CHUNK_RETENTION_DAYS})`;
-  await database.deleteFrom('chunks').where('unreferenced_at', '<', cutoff).execute();
+  await sql`
+    delete from chunks
+    where hash = any(array(
+      select hash from chunks
+      where unreferenced_at < now() - make_interval(days => ${UNREFERENCED_CHUNK_RETENTION_DAYS})
+        and exists (select from content_state for update skip locked)
+      limit ${MAX_CHUNKS_PER_CLEANUP}
+      for update
+    ))`.execute(database);
 }

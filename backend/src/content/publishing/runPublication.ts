@@ -5,7 +5,6 @@ import { createLexemeCache } from '../search/lexemeCache';
 import { flushSearchIndex } from '../search/searchIndex';
 import { loadTaxonomy } from '../taxonomy';
 import { createChunkAllocator } from './chunkAllocator';
-import { deleteExpiredChunks } from './chunkStore';
 import type { Publication, PublicationOptions, UpdatedSubject } from './publication';
 import { rebuildCatalog } from './rebuildCatalog';
 import { rebuildStalePacks } from './rebuildPacks';
@@ -42,7 +41,6 @@ async function finishPublication(
   await rebuildStaleChunks(publication, onProgress);
   const updatedSubjects = await rebuildStalePacks(publication);
   await rebuildCatalog(database);
-  await deleteExpiredChunks(database);
   await database
     .updateTable('content_state')
     .set({ last_question_number: publication.lastQuestionNumber })

@@ -6,13 +6,20 @@ export function parseMarkdownBlocks(markdown: string) {
   return markdownParser.parse(markdown, {});
 }
 
+/** The app reads a single line as inline text, so "80." and "> 5" are not a list or a quote. */
+function parseDisplayedBlocks(markdown: string) {
+  return markdown.includes('\n')
+    ? parseMarkdownBlocks(markdown)
+    : markdownParser.parseInline(markdown, {});
+}
+
 export function parseMarkdownInlines(markdown: string) {
-  return parseMarkdownBlocks(markdown).flatMap((block) => block.children ?? []);
+  return parseDisplayedBlocks(markdown).flatMap((block) => block.children ?? []);
 }
 
 /** Returns the words of `markdown` without its markup and figures. */
 export function extractMarkdownText(markdown: string): string {
-  const blockTexts = parseMarkdownBlocks(markdown).map((block) => {
+  const blockTexts = parseDisplayedBlocks(markdown).map((block) => {
     if (!block.children) return block.content;
     return block.children
       .filter((token) => token.type !== 'image')

@@ -41,6 +41,15 @@ describe('matching', () => {
     expect(await searchIds(query)).toEqual(['q1']);
   });
 
+  it.each(['Pará', 'PARÁ', 'para'])(
+    'finds the state, not the preposition, from %s',
+    async (query) => {
+      await importRows([{ stem: 'O Estado do Pará.' }, { stem: 'Para os fins do parágrafo' }]);
+
+      expect(await searchIds(query)).toEqual(['q1']);
+    },
+  );
+
   it('indexes a word that an earlier file of the import also has', async () => {
     await importFiles({
       'a.csv': buildRowsCsv([{ stem: 'Prazo do recurso' }]),
@@ -96,6 +105,14 @@ describe('results', () => {
       ],
       nextCursor: null,
     });
+  });
+
+  it('keeps the leading number of a one-line Markdown stem', async () => {
+    await importRows([{ stem: '80. O **prazo**', text_format: 'markdown' }]);
+
+    const { questions } = await getSearchPage({ q: 'prazo' });
+
+    expect(questions).toMatchObject([{ excerpt: '80. O prazo' }]);
   });
 
   it('starts the excerpt of a long stem near the match', async () => {

@@ -6,7 +6,7 @@ import type { QuestionRecord } from '../../database/tables/contentTables';
 import { HttpError } from '../../http/httpError';
 import { buildExcerpt } from './buildExcerpt';
 import { QUESTIONS_PER_SEGMENT } from './searchIndex';
-import { getStemText, normalizeSearchText } from './searchText';
+import { getStemText, normalizeSearchText, restoreQueryAccent } from './searchText';
 
 const PAGE_SIZE = 20;
 
@@ -30,8 +30,9 @@ async function readMaxQuestionNumber(database: Database, cursor?: string): Promi
 /** Finds the questions whose stem has every word of the query, newest first. */
 export async function searchQuestions(
   database: Database,
-  { q: query, cursor }: SearchQuery,
+  { q: rawQuery, cursor }: SearchQuery,
 ): Promise<SearchPage> {
+  const query = restoreQueryAccent(rawQuery);
   const maxNumber = await readMaxQuestionNumber(database, cursor);
   const lastSegment = Math.floor(maxNumber / QUESTIONS_PER_SEGMENT);
   // Ordering by `position` lets PostgreSQL stop at the segment that completes the page.

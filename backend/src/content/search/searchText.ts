@@ -20,13 +20,22 @@ const SUFFIX_RULES: [RegExp, string][] = [
   [/\bcivis\b/g, 'civil'],
 ];
 
-/** Prepares a stem or a query for the stemmer. The result does not depend on accents or case. */
+/** Without its accent, the state of Pará would be the stop word `para`. */
+const PARA_STATE_PATTERN = /\bpará(?!\p{Letter})/giu;
+const PARA_STATE_KEYWORD = 'parauf';
+
+/** Prepares a stem or a query for the stemmer, so that accents and case do not matter. */
 export function normalizeSearchText(text: string): string {
   // PostgreSQL's parser would drop `<input>` as a tag, and read `8.112/90` as one file path.
-  const words = normalizeName(text)
+  const words = normalizeName(text.replace(PARA_STATE_PATTERN, PARA_STATE_KEYWORD))
     .replace(/(?<=\d)\.(?=\d{3})/g, '')
     .replace(/[^a-z0-9]+/g, ' ');
   return SUFFIX_RULES.reduce((result, [pattern, suffix]) => result.replace(pattern, suffix), words);
+}
+
+/** A query that is only `para` cannot mean the preposition. */
+export function restoreQueryAccent(query: string): string {
+  return normalizeName(query) === 'para' ? 'Pará' : query;
 }
 
 export function getStemText(question: Pick<QuestionRecord, 'stem' | 'text_format'>): string {

@@ -7,7 +7,6 @@ import { MAX_REQUEST_BODY_BYTES, type OperatorContact } from '@certame/contract'
 import { accountRoutes } from './account/accountRoutes';
 import { signInRoutes, signOutRoutes } from './auth/authRoutes';
 import { requireBearerToken } from './auth/requireBearerToken';
-import { scheduleSignInCleanup } from './auth/scheduleSignInCleanup';
 import type { SignInDependencies } from './auth/signInDependencies';
 import { entitlementRoutes } from './billing/entitlementRoutes';
 import type { ReceiptVerifiers } from './billing/receiptVerifier';
@@ -22,6 +21,7 @@ import { requireJsonBodies } from './http/requireJsonBodies';
 import { SingleLineLogController } from './http/singleLineLogController';
 import { legalRoutes } from './legal/legalRoutes';
 import { progressRoutes } from './progress/progressRoutes';
+import { scheduleCleanup } from './scheduleCleanup';
 
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 /** On a sync page, the default level of 6 takes twice as long to save 5% more. */
@@ -75,6 +75,6 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   });
   server.register(swagger, OPEN_API_OPTIONS);
   registerRoutes(server, dependencies);
-  scheduleSignInCleanup(server, dependencies.database);
+  scheduleCleanup(server, dependencies.database);
   return server;
 }

@@ -1,6 +1,7 @@
 export * from './enums';
 export * from './errorCodes';
 export * from './legal/legalDocuments';
+export * from './groupItems';
 export * from './limits';
 export * from './mockExamRules';
 export * from './noteId';

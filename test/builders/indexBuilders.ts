@@ -1,7 +1,11 @@
-import { MAX_QUESTIONS_PER_CHUNK, type IndexChunk, type Question } from '@certame/contract';
+import {
+  MAX_QUESTIONS_PER_CHUNK,
+  groupItems,
+  type IndexChunk,
+  type Question,
+} from '@certame/contract';
 
 import { encodeIndexChunk } from '../../backend/src/content/chunks/encodeChunks';
-import { groupItems } from '../../src/domain/content/collections';
 import { getCell, type QuestionIndex } from '../../src/domain/content/questionIndex';
 
 /** Builds one segment per topic, filling question chunks in order. */

@@ -2,6 +2,7 @@ import {
   FREE_GUIDE_SECTION_COUNT,
   MAX_QUESTIONS_PER_CHUNK,
   MAX_ROWS_PER_INDEX_CHUNK,
+  groupItems,
   type ChunkReference,
   type GuideOutline,
   type PackTopic,
@@ -13,7 +14,6 @@ import {
   encodeIndexChunk,
   encodeQuestionChunk,
 } from '../../backend/src/content/chunks/encodeChunks';
-import { groupItems } from '../../backend/src/content/collections';
 import type { TestGuide } from '../builders/contentBuilders';
 import {
   getPublishedChunk,

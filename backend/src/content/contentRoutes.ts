@@ -16,7 +16,6 @@ import { HttpError } from '../http/httpError';
 import type { RoutePlugin } from '../http/routePlugin';
 import { readCatalog, readManifest, type ConditionalDocument } from './documents';
 import { readChunks } from './readChunks';
-import { scheduleChunkCleanup } from './scheduleChunkCleanup';
 import { searchQuestions } from './search/searchQuestions';
 
 const NotModifiedSchema = Type.Null({ description: 'If-None-Match has the current ETag' });
@@ -39,8 +38,6 @@ function sendDocument(reply: FastifyReply, { etag, body }: ConditionalDocument):
 }
 
 export const contentRoutes: RoutePlugin = (server, { database }) => {
-  scheduleChunkCleanup(server, database);
-
   server.get(
     '/subjects',
     {
@@ -81,11 +78,9 @@ export const contentRoutes: RoutePlugin = (server, { database }) => {
         response: { 200: ChunkBatchSchema },
       },
     },
-    async ({ query, userId }, reply) => {
-      // The app stores chunks itself, and must be able to delete the premium ones.
-      reply.header('cache-control', 'no-store');
-      return { chunks: await readChunks(database, userId, query.hashes.split(',')) };
-    },
+    async ({ query, userId }) => ({
+      chunks: await readChunks(database, userId, query.hashes.split(',')),
+    }),
   );
 
   server.get(

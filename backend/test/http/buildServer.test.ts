@@ -32,6 +32,14 @@ it('sends security headers', async () => {
   expect(response.headers['x-content-type-options']).toBe('nosniff');
 });
 
+it("keeps a user's records out of HTTP caches", async () => {
+  const user = await api.signInUser();
+
+  const response = await user.sendRequest('GET', '/sync');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 it('compresses a large response', async () => {
   const user = await api.signInUser();
   await putNote(user, { text: 'a'.repeat(2_000) });

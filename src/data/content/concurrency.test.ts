@@ -9,7 +9,7 @@ import {
   buildReference,
   createContentFixture,
 } from '../../../test/support/contentFixture';
-import { shuffleItems } from '../../domain/content/collections';
+import { shuffleItems } from '../../domain/content/shuffleItems';
 
 const SEEDS = [1, 2, 3, 4, 5];
 const MAX_DELAY_MS = 4;

@@ -1,11 +1,11 @@
-import type {
-  IndexChunk,
-  PackManifest,
-  QuestionChunkReference,
-  QuestionReference,
+import {
+  groupItems,
+  type IndexChunk,
+  type PackManifest,
+  type QuestionChunkReference,
+  type QuestionReference,
 } from '@certame/contract';
 
-import { groupItems } from '../../domain/content/collections';
 import { findQuestionChunk } from '../../domain/content/packChunks';
 import { findIndexRow, getCell, type QuestionIndex } from '../../domain/content/questionIndex';
 import { getErrorCode, isConnectionError } from '../../lib/appError';

@@ -1,7 +1,6 @@
-import type { QuestionChunkReference, QuestionReference } from '@certame/contract';
+import { groupItems, type QuestionChunkReference, type QuestionReference } from '@certame/contract';
 
 import { splitIntoBatches } from '../../domain/content/chunkBatches';
-import { groupItems } from '../../domain/content/collections';
 import {
   deduplicateChunks,
   excludeHashes,

@@ -1,6 +1,6 @@
-import type { MockExamQuestion } from '@certame/contract';
+import { groupItems, type MockExamQuestion } from '@certame/contract';
 
-import { groupItems, shuffleItems, type RandomSource } from './collections';
+import { shuffleItems, type RandomSource } from './shuffleItems';
 import {
   filterActiveRows,
   listMatchingRows,

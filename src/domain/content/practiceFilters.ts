@@ -1,7 +1,7 @@
 import type { EducationLevel, Topic } from '@certame/contract';
 
 import type { QuestionProgress } from '../progress/questionProgress';
-import { shuffleItems, type RandomSource } from './collections';
+import { shuffleItems, type RandomSource } from './shuffleItems';
 import {
   countQuestions,
   type AnsweredPredicate,

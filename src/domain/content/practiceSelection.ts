@@ -1,6 +1,6 @@
-import type { QuestionReference } from '@certame/contract';
+import { groupItems, type QuestionReference } from '@certame/contract';
 
-import { groupItems, shuffleItems, type RandomSource } from './collections';
+import { shuffleItems, type RandomSource } from './shuffleItems';
 import { listMatchingRows, type AnsweredPredicate, type QuestionFilter } from './questionFilter';
 import {
   getColumnValue,

@@ -1,7 +1,5 @@
-import { MAX_QUESTIONS_PER_CHUNK, MAX_ROWS_PER_INDEX_CHUNK } from '@certame/contract';
+import { MAX_QUESTIONS_PER_CHUNK, MAX_ROWS_PER_INDEX_CHUNK, groupItems } from '@certame/contract';
 import { sql } from 'kysely';
-
-import { groupItems } from '../collections';
 
 /** An index chunk covers a fixed range of question chunks, so a question keeps both. */
 const CHUNKS_PER_INDEX = MAX_ROWS_PER_INDEX_CHUNK / MAX_QUESTIONS_PER_CHUNK;

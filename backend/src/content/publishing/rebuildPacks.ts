@@ -1,5 +1,6 @@
 import {
   MAX_QUESTIONS_PER_SUBJECT,
+  groupItems,
   type ChunkReference,
   type PackManifest,
   type PackTopic,
@@ -9,7 +10,7 @@ import {
 
 import type { Database } from '../../database/createDatabase';
 import type { TopicChunkRecord } from '../../database/tables/contentTables';
-import { groupItems, sumValues } from '../collections';
+import { sumValues } from '../collections';
 import { InvalidContentError } from '../contentErrors';
 import { buildDocument } from '../documents';
 import { readFigureReferences, replaceChunkReferences } from './chunkStore';

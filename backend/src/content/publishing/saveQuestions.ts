@@ -1,9 +1,9 @@
-import { MAX_QUESTIONS_PER_CHUNK } from '@certame/contract';
+import { MAX_QUESTIONS_PER_CHUNK, groupItems } from '@certame/contract';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/createDatabase';
 import type { QuestionRecord } from '../../database/tables/contentTables';
-import { groupItems, splitIntoBatches } from '../collections';
+import { splitIntoBatches } from '../collections';
 import { updateSearchIndex } from '../search/searchIndex';
 import type { Publication } from './publication';
 

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
+import { groupItems } from '@certame/contract';
+
 import type { Database } from '../../database/createDatabase';
 import type { QuestionRecord } from '../../database/tables/contentTables';
-import { groupItems } from '../collections';
 import { InvalidValueError } from '../contentErrors';
 import type { QuestionDraft } from '../publishing/saveQuestions';
 import { formatLocation, type RowLocation } from '../spreadsheets/sheetRow';

@@ -1,20 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 
-import type { Database } from '../database/createDatabase';
-import { deleteExpiredTokens } from './sessionTokens';
-import { deleteExpiredCodes } from './signInLimits';
+import { deleteExpiredTokens } from './auth/sessionTokens';
+import { deleteExpiredCodes } from './auth/signInLimits';
+import { deleteExpiredChunks } from './content/publishing/chunkStore';
+import type { Database } from './database/createDatabase';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
-/** Deletes expired codes and tokens when `server` starts listening, and hourly until it closes. */
-export function scheduleSignInCleanup(server: FastifyInstance, database: Database): void {
+/** Deletes expired codes, tokens and chunks when `server` starts listening, and then hourly. */
+export function scheduleCleanup(server: FastifyInstance, database: Database): void {
   let stopTimer = () => {};
   let latestCleanup: Promise<void> | undefined;
 
   function startCleanup(): void {
     latestCleanup = deleteExpiredCodes(database)
       .then(() => deleteExpiredTokens(database))
-      .catch((error: unknown) => server.log.error({ err: error }, 'sign-in cleanup failed'));
+      .then(() => deleteExpiredChunks(database))
+      .catch((error: unknown) => server.log.error({ err: error }, 'cleanup failed'));
   }
 
   server.addHook('onListen', () => {

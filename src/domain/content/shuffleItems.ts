@@ -12,18 +12,3 @@ export function shuffleItems<Item>(
     .sort((left, right) => right.priority - left.priority)
     .map(({ item }) => item);
 }
-
-/** `Map.groupBy`, which Hermes lacks. */
-export function groupItems<Item, Key>(
-  items: Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

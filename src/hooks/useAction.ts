@@ -1,14 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
-import { translateError } from '../i18n/translateError';
-import { showToast } from '../store/toastStore';
+import { useErrorToast } from './useErrorToast';
 
 /** A mutation whose failure appears in a toast. A form uses `useMutation` and `ErrorNotice`. */
 export function useAction<Result, Input = void>(runAction: (input: Input) => Promise<Result>) {
-  const { t } = useTranslation();
+  const showErrorToast = useErrorToast();
   return useMutation({
     mutationFn: (input: Input) => runAction(input),
-    onError: (error) => showToast(translateError(t, error)),
+    onError: showErrorToast,
   });
 }

@@ -6,7 +6,7 @@ import type { QuestionReference } from '@certame/contract';
 
 import type { PracticeSession } from '../../domain/practiceSession';
 import { useUserData } from '../../store/appContext';
-import { useAction } from '../useAction';
+import { useErrorToast } from '../useErrorToast';
 
 export type SessionNavigation = ReturnType<typeof useSessionNavigation>;
 
@@ -15,14 +15,15 @@ export function useSessionNavigation({ id, source, questions, currentIndex }: Pr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { practiceSessions } = useUserData();
+  const showErrorToast = useErrorToast();
   const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   // Every index at first; only the skipped ones after returning from the summary.
   const [queuedIndexes, setQueuedIndexes] = useState(() => [...questions.keys()]);
   const nextIndex = queuedIndexes.find((index) => index > currentIndex);
-  const { mutate: openQuestion } = useAction(async (index: number) => {
-    await practiceSessions.setCurrentIndex(id, index);
-    setIsSummaryOpen(false);
-  });
+
+  function openQuestion(index: number): void {
+    practiceSessions.setCurrentIndex(id, index).then(() => setIsSummaryOpen(false), showErrorToast);
+  }
 
   function getNextAction(): { label: string; onPress: () => void } {
     if (nextIndex !== undefined) {

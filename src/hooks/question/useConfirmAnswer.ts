@@ -1,10 +1,11 @@
+import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import { describeVerdict } from '../../components/question/describeVerdict';
 import type { AnswerInput } from '../../data/practice/createAttempt';
-import { useAction } from '../useAction';
+import { useErrorToast } from '../useErrorToast';
 
 /**
  * Returns a function that stores an answer through `saveAnswer`, then plays the haptic and announces
@@ -12,7 +13,8 @@ import { useAction } from '../useAction';
  */
 export function useConfirmAnswer(saveAnswer: (input: AnswerInput) => Promise<void>) {
   const { t } = useTranslation();
-  const { mutate } = useAction(saveAnswer);
+  const showErrorToast = useErrorToast();
+  const isSavingRef = useRef(false);
 
   function announceVerdict({ question, chosen }: AnswerInput): void {
     const isCorrect = chosen === question.answerKey;
@@ -21,6 +23,12 @@ export function useConfirmAnswer(saveAnswer: (input: AnswerInput) => Promise<voi
     if (verdict) AccessibilityInfo.announceForAccessibility(verdict.message);
   }
 
-  // `mutate` runs only the latest call's `onSuccess`, so a double tap gives one haptic.
-  return (input: AnswerInput) => mutate(input, { onSuccess: () => announceVerdict(input) });
+  return (input: AnswerInput): void => {
+    // Ignores the second tap of a double tap.
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    void saveAnswer(input)
+      .then(() => announceVerdict(input), showErrorToast)
+      .finally(() => (isSavingRef.current = false));
+  };
 }

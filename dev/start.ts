@@ -32,13 +32,14 @@ async function main(): Promise<void> {
   const database = createDatabase(DATABASE_URL);
   await applyMigrations(database);
   await seedDatabase(database);
+  await database.destroy();
 
   const inbox = await startSmtpInbox((recipient) =>
     console.log(`Sign-in code for ${recipient}: ${inbox.getLatestCode(recipient)}`),
   );
   // Every interface, so that a phone on the same network reaches the API.
   const { port } = await startDevelopmentApi({
-    database,
+    databaseUrl: DATABASE_URL,
     smtpUrl: inbox.url,
     host: '0.0.0.0',
     port: API_PORT,

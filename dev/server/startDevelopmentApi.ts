@@ -4,14 +4,15 @@ import cors from '@fastify/cors';
 
 import { createSmtpMailer } from '../../backend/src/auth/mailer';
 import { buildServer } from '../../backend/src/buildServer';
-import type { Database } from '../../backend/src/database/createDatabase';
+import { createApiDatabase } from '../../backend/src/database/createApiDatabase';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 import { generateDevelopmentCode } from './testLogins';
 
-type Options = { database: Database; smtpUrl: string; host: string; port: number };
+type Options = { databaseUrl: string; smtpUrl: string; host: string; port: number };
 
 /** Starts the real API with the test logins and the fake store. */
-export async function startDevelopmentApi({ database, smtpUrl, host, port }: Options) {
+export async function startDevelopmentApi({ databaseUrl, smtpUrl, host, port }: Options) {
+  const database = createApiDatabase(databaseUrl);
   const server = buildServer({
     database,
     mailer: createSmtpMailer({ smtpUrl, mailFrom: 'Certame <acesso@certame.test>' }),
@@ -22,6 +23,7 @@ export async function startDevelopmentApi({ database, smtpUrl, host, port }: Opt
     trustProxy: false,
     logger: { level: 'warn' },
   });
+  server.addHook('onClose', () => database.destroy());
   // The browser preview is served from another port.
   server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: ['ETag'] });
   await server.listen({ host, port });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { groupItems } from '../../domain/content/collections';
+import { groupItems } from '@certame/contract';
+
 import { getCell } from '../../domain/content/questionIndex';
 import { useSyncState } from '../../hooks/sync/useSync';
 import { useAction } from '../../hooks/useAction';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ICONS, type IconName } from '../../theme/icons';
@@ -7,7 +8,7 @@ import { usePalette } from '../../theme/usePalette';
 type Props = { name: IconName; size?: number; tone?: Tone; color?: string };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'neutral', color }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'neutral', color }: Props) {
   const palette = usePalette();
   const LucideIcon = ICONS[name];
   return (
@@ -15,4 +16,4 @@ export function Icon({ name, size = 20, tone = 'neutral', color }: Props) {
       <LucideIcon size={size} color={color ?? palette[tone].text} />
     </View>
   );
-}
+});

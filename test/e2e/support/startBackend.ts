@@ -16,7 +16,7 @@ export async function startBackend() {
   );
   const inbox = await startSmtpInbox();
   const api = await startDevelopmentApi({
-    database,
+    databaseUrl: url,
     smtpUrl: inbox.url,
     host: '127.0.0.1',
     port: 0,

@@ -10,7 +10,7 @@ import type {
 export type PurchaseOutcome = PurchaseResult['outcome'];
 
 export type FakeBillingService = BillingService & {
-  /** The switch that decides how each purchase ends. */
+  /** Called for each purchase. */
   selectOutcome: () => PurchaseOutcome | Promise<PurchaseOutcome>;
   plans: SubscriptionPlan[];
   receipts: Receipt[];

@@ -51,7 +51,7 @@ export async function seedPremiumAccount(database: Database): Promise<void> {
     dailyGoal: 30,
   });
 
-  // Every other question is left unanswered.
+  // Every second question is left unanswered.
   const activeQuestions = await database
     .selectFrom('questions')
     .selectAll()

@@ -105,12 +105,12 @@ if (Platform.OS === 'android') {
 }
 
 if (Platform.OS === 'ios') {
-  const getNativeWheel = () => screen.UNSAFE_getByProps({ displayIOS: 'spinner' });
+  const getNativeSpinner = () => screen.UNSAFE_getByProps({ displayIOS: 'spinner' });
 
   it('shows a wheel with the initial and minimum dates', () => {
     render(<TestPicker mode="date" />);
 
-    expect(getNativeWheel().props).toMatchObject({
+    expect(getNativeSpinner().props).toMatchObject({
       date: INITIAL_VALUE.getTime(),
       minimumDate: MINIMUM_DATE.getTime(),
     });
@@ -118,7 +118,9 @@ if (Platform.OS === 'ios') {
 
   it("confirms the wheel's value with the button only", async () => {
     render(<TestPicker mode="date" />);
-    fireEvent(getNativeWheel(), 'change', { nativeEvent: { timestamp: SELECTED_VALUE.getTime() } });
+    fireEvent(getNativeSpinner(), 'change', {
+      nativeEvent: { timestamp: SELECTED_VALUE.getTime() },
+    });
 
     await pressButton('Pronto');
 

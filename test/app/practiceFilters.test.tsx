@@ -260,7 +260,7 @@ describe('a topic started without the filters screen', () => {
     expect(await screen.findByText('Questão 1 de 10')).toBeOnTheScreen();
   });
 
-  it('keeps to the profile level when that level fills the session', async () => {
+  it('filters by the profile level when that level fills the session', async () => {
     await startFocusTopic(10, { questionCount: 10 });
 
     expect(await screen.findByText('Enunciado 6 de crase.')).toBeOnTheScreen();

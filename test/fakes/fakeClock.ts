@@ -9,7 +9,7 @@ export type FakeClock = Clock & {
   advanceTime: (duration: Duration) => void;
 };
 
-/** A clock that moves only when told to. It defaults to noon of 11 January 2027 in São Paulo. */
+/** A manually advanced clock. It defaults to noon of 11 January 2027 in São Paulo. */
 export function createFakeClock(startTimestamp = '2027-01-11T15:00:00.000Z'): FakeClock {
   let now = new Date(startTimestamp);
   return {

@@ -4,7 +4,7 @@ export function formatCounts({ addedCount, changedCount, unchangedCount }: Impor
   return `${addedCount} added, ${changedCount} changed, ${unchangedCount} unchanged`;
 }
 
-/** Points out a new subject, which can be a misspelling of an existing one. */
+/** Labels a new subject, which can be a misspelling of an existing one. */
 function formatSubject({ name, version }: UpdatedSubject): string {
   return version === 1 ? `New subject: ${name}.` : `Updated subject: ${name}, version ${version}.`;
 }

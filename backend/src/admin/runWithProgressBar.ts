@@ -9,7 +9,7 @@ export async function runWithProgressBar<Result>(
   const progressBar = new SingleBar({
     format: '{stage} [{bar}] {percentage}% {duration_formatted}',
     clearOnComplete: true,
-    // Leaves the terminal's line wrapping alone, so that Ctrl+C has nothing to restore.
+    // Keeps the terminal's line wrapping enabled, so that Ctrl+C has nothing to restore.
     linewrap: true,
   });
   progressBar.start(1, 0, { stage: 'Waiting for the database' });

@@ -35,7 +35,7 @@ export function buildQuestionRow(overrides: Cells = {}): Cells {
   };
 }
 
-/** A column that is undefined in every row is left out of the file. */
+/** A column that is undefined in every row is omitted from the file. */
 export function buildCsv(rows: Cells[]): string {
   const entries = rows.flatMap(Object.entries).filter(([, text]) => text !== undefined);
   const columns = [...new Set(entries.map(([column]) => column))];

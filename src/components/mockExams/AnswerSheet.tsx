@@ -23,7 +23,7 @@ export function AnswerSheet({ runner }: { runner: ExamRunnerState }) {
   const columnCount = width < MIN_SIX_COLUMN_WINDOW_WIDTH ? 5 : 6;
   // Rounded down, so that a floating-point error never wraps a row's last cell.
   const columnWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
-  // The half row shows that the grid scrolls.
+  // A half-visible last row indicates that the grid scrolls.
   const visibleRowCount = Math.round((height * MAX_GRID_HEIGHT_FRACTION) / ROW_HEIGHT) - 0.5;
   const maxHeight = visibleRowCount * ROW_HEIGHT;
   const counts = [

@@ -13,11 +13,11 @@ export function BuilderFooter({ builder }: { builder: ExamBuilderState }) {
   const { control, matchCount, canStart } = builder;
   const requestedCount = useWatch({ control, name: 'questionCount' });
   const hasSubjects = builder.subjectIds.length > 0;
-  const hasShortage = canStart && matchCount !== undefined && matchCount < requestedCount;
+  const hasTooFewMatches = canStart && matchCount !== undefined && matchCount < requestedCount;
 
-  function getAdvice(): string | null {
+  function getValidationMessage(): string | null {
     if (!hasSubjects) return t('mockExams.builder.subjectsRequired');
-    if (hasShortage) return t('mockExams.builder.shortage', { requestedCount, matchCount });
+    if (hasTooFewMatches) return t('mockExams.builder.shortage', { requestedCount, matchCount });
     if (matchCount === undefined || matchCount >= MIN_MOCK_QUESTION_COUNT) return null;
     return t('mockExams.builder.belowMinimum', {
       matches: t('common.questionCount', { count: matchCount }),
@@ -25,10 +25,10 @@ export function BuilderFooter({ builder }: { builder: ExamBuilderState }) {
     });
   }
 
-  const advice = getAdvice();
+  const validationMessage = getValidationMessage();
   return (
     <>
-      {advice === null ? (
+      {validationMessage === null ? (
         <MatchCountSummary matchCount={matchCount} />
       ) : (
         <Typography
@@ -38,12 +38,12 @@ export function BuilderFooter({ builder }: { builder: ExamBuilderState }) {
           align="center"
           isCompact
         >
-          {advice}
+          {validationMessage}
         </Typography>
       )}
       <Button
         label={
-          hasShortage
+          hasTooFewMatches
             ? t('mockExams.builder.startWithAvailable', { matchCount })
             : t('mockExams.builder.start')
         }

@@ -20,7 +20,7 @@ import { TopBar } from '../ui/TopBar';
 import { NoteDeletionDialog } from './NoteDeletionDialog';
 import { NoteTextField } from './NoteTextField';
 
-/** With less, as on a small phone with the keyboard open, the field needs the excerpt's space. */
+/** Below this height, as on a small phone with the keyboard open, the excerpt is hidden. */
 const MIN_HEIGHT_WITH_EXCERPT = 280;
 
 type Props = { question: QuestionReference; note: Note | null };

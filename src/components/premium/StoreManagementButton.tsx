@@ -13,7 +13,7 @@ const MANAGEMENT_URL_BY_STORE: Record<StoreName, string> = {
 };
 const DEVICE_STORE: StoreName = Platform.OS === 'ios' ? 'appStore' : 'googlePlay';
 
-/** Free users need it too: a subscription with a failed payment is repaired in the store. */
+/** Free users need it too: a failed subscription payment is resolved in the store. */
 export function StoreManagementButton() {
   const { t } = useTranslation();
   const openLink = useOpenLink();

@@ -6,7 +6,7 @@ import { getPlainText } from '../../domain/richText/getPlainText';
 import { useQuestion } from '../../hooks/content/useQuestion';
 import { Typography } from '../ui/Typography';
 
-/** More than two lines hold. Laying out a whole stem would slow down scrolling. */
+/** Exceeds the capacity of two lines. Laying out a whole stem would slow down scrolling. */
 const MAX_EXCERPT_LENGTH = 200;
 
 /** The first two lines of a question's stem. It loads the question when its list row mounts. */

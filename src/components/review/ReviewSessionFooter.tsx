@@ -12,7 +12,7 @@ import { Typography } from '../ui/Typography';
 
 type Props = { source: PracticeSource; questions: QuestionReference[]; maxSessionSize: number };
 
-/** Starts a session with the first `questions` that can be opened, and says why any are omitted. */
+/** Starts a session with the first `questions` that can be opened, and explains any omission. */
 export function ReviewSessionFooter({ source, questions, maxSessionSize }: Props) {
   const { t } = useTranslation();
   const { mutate: startSession, isPending } = useStartSession();

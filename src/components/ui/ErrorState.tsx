@@ -7,7 +7,7 @@ import { EmptyState } from './EmptyState';
 type Props = {
   error: unknown;
   onRetry: () => unknown;
-  /** Replaces the general advice for a connection error. */
+  /** Replaces the default message for a connection error. */
   offlineMessage?: string;
 };
 

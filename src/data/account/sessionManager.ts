@@ -18,7 +18,7 @@ export type AppDataState = {
   userData: UserData | null;
   /** Not null while the code screen should be shown. */
   pendingCode: PendingCode | null;
-  /** Why the last session ended. `unauthorized` calls for the retry message on Welcome. */
+  /** Why the last session ended. `IntroductionScreen` shows a retry message for `unauthorized`. */
   signOutReason: SignOutReason | null;
 };
 
@@ -64,7 +64,7 @@ export function createSessionManager(
     await deletePremiumChunks(deletedSession);
     await releasePins().catch(ignoreError);
     await closeSession();
-    // Welcome appears only afterwards: a new sign-in would overwrite the erasure's record.
+    // The session ends last: a new sign-in would overwrite the erasure's record.
     await authStorage.eraseUser(userData.userId).finally(() => endSession('accountDeleted'));
   }
 

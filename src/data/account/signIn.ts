@@ -41,7 +41,7 @@ export function createSignInOperations(
         const email = typedEmail.trim().toLowerCase();
         const isResend = state.getState().pendingCode?.email === email;
         await api.account.requestCode({ email, language }).catch((error: unknown) => {
-          // The cooldown means that a valid code was just sent, so the user can go on to enter it.
+          // The cooldown means that a valid code was just sent, so the code screen can open.
           if (isResend || getErrorCode(error) !== 'resend_cooldown') throw error;
         });
         const pendingCode = { email, requestedAt: clock.getNow().toISOString() };

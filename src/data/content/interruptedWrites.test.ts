@@ -6,7 +6,7 @@ import type { ContentRepository } from './contentTypes';
 
 /** The update below makes fewer writes than this, so every interruption point is covered. */
 const WRITE_COUNTS = Array.from({ length: 18 }, (_value, index) => index);
-/** They are in different chunks. */
+/** These questions are in different chunks. */
 const EDITED_IDS = ['crase-1', 'crase-60'];
 
 /** Corrects two keys from A to C, and simulates process death after `writeCount` writes. */

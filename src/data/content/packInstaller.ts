@@ -102,7 +102,7 @@ export function createPackInstaller(context: ContentContext) {
   }
 
   async function removePack(subjectId: string): Promise<void> {
-    // The record goes first, so an interrupted removal never leaves a pack that lacks chunks.
+    // The record is deleted first, so an interrupted removal never leaves a pack that lacks chunks.
     await records.packs.updateValue(({ [subjectId]: removedPack, ...otherPacks }) => otherPacks);
     await records.installedManifests.removeDocument(subjectId);
     incrementRevision(state);

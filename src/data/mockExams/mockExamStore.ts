@@ -56,7 +56,7 @@ export async function openMockExamStore(
     },
     async onBeforeWrite(exam) {
       if (exam.state === 'running') await index.addExam(exam.id);
-      // Attempts go first: after a crash the submission is repeated, and it replaces them.
+      // Attempts are written first: after a crash the submission is repeated, and it replaces them.
       await progress.replaceMockAttempts(exam.id, listMockAttempts(exam));
     },
     onAfterWrite: publishExam,

@@ -7,7 +7,7 @@ import { getStatistics, startDataFixture, syncDevices } from '../../../test/supp
 import { getRunningExam, loadResults, selectOptions } from '../../../test/support/mockExamActions';
 import type { TestDevice } from '../../../test/support/testDevice';
 
-/** Both devices have a 60-minute exam and their own clock, and sync only when told to. */
+/** Both devices have a 60-minute exam and their own clock, and sync only on request. */
 async function startWithSharedExam(questionCount = 10) {
   const fixture = await startDataFixture();
   const phone = await fixture.launchDevice(createFakeClock());

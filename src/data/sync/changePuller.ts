@@ -22,7 +22,7 @@ export async function openChangePuller(
     for (const note of page.notes) await notes.mergeNote(note);
     for (const exam of page.mockExams) await mockExams.mergeExam(exam);
     await progress.mergeSyncedChanges(page);
-    // The cursor goes last: after a crash the page is fetched again, and merging is idempotent.
+    // The cursor is written last: after a crash the page is refetched, and merging is idempotent.
     await updateValue(({ lastSyncedAt }) => ({
       cursor: page.cursor,
       lastSyncedAt: page.hasMore ? lastSyncedAt : clock.getNow().toISOString(),

@@ -52,7 +52,7 @@ export function createTaskRunner(): TaskRunner {
   async function runOnce(task: SyncTask): Promise<void> {
     try {
       await task();
-      // Tasks usually fail for the same reason, so the others need not wait out a long delay.
+      // Tasks usually fail for the same reason, so one recovery resets the backoff of all.
       if (errorsByTask.delete(task)) resetBackoff();
     } catch (error) {
       errorsByTask.set(task, error);

@@ -50,7 +50,7 @@ describe('computeMockResults', () => {
     expect(computeResults({ id: 'crase-3', answerKey: 'B' }).correctCount).toBe(4);
   });
 
-  it('leaves annulled questions out of every count', () => {
+  it('excludes annulled questions from every count', () => {
     const results = computeResults(
       { id: 'crase-3', status: 'annulled' },
       { id: 'crase-4', status: 'annulled' },

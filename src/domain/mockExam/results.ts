@@ -12,7 +12,7 @@ export type MockResultItem = {
   seconds: number;
 };
 
-/** Every count leaves annulled questions out. */
+/** Every count excludes annulled questions. */
 export type MockTotals = {
   questionCount: number;
   correctCount: number;

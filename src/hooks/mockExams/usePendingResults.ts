@@ -32,7 +32,7 @@ export function useOpenPendingResults(): void {
   useFocusEffect(
     useCallback(() => {
       if (examId === null || isRunning) return;
-      // The write goes first: after a failed one, the results would reopen each time they close.
+      // Write first: after a failed write, the results would reopen each time they close.
       setPendingExamId(null).then(
         () => navigation.navigate('MockResults', { examId }),
         ignoreError,

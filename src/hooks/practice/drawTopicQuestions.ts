@@ -8,7 +8,7 @@ import { countQuestions } from '../../domain/content/questionFilter';
 type TopicRequest = { subjectId: string; topicIds: string[]; questionCount: number };
 
 /**
- * Draws a session with no filters chosen. It keeps to the profile's level while that level has
+ * Draws a session with no filters chosen. It filters by the profile's level while that level has
  * enough unanswered questions.
  */
 export async function drawTopicQuestions(

@@ -105,7 +105,7 @@ describe('the question pool', () => {
     expect(await screen.findByText('25 questões com estes filtros')).toBeOnTheScreen();
   });
 
-  it('loses a question that shows the annulled badge after a sync', async () => {
+  it('excludes a question that shows the annulled badge after a sync', async () => {
     const questions = buildQuestions(21);
     const fixture = await createAppFixture({ questions, isPremium: true });
     await storeSession(fixture, questions);
@@ -121,7 +121,7 @@ describe('the question pool', () => {
     expect(await screen.findByText('20 questões com estes filtros')).toBeOnTheScreen();
   });
 
-  it('loses a question that is removed while the builder is open', async () => {
+  it('excludes a question that is removed while the builder is open', async () => {
     const { server } = await startBuilder(buildQuestions(21));
 
     server.content.removeQuestion('crase-1');

@@ -76,7 +76,7 @@ describe('the results', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('leave a question out of the score once it is annulled', async () => {
+  it('exclude a question from the score once it is annulled', async () => {
     const { server } = await startRunner({ optionKeys: 'AAB' });
     await submitExam();
 

@@ -13,7 +13,7 @@ import { convertFigure } from './convertFigure';
 
 const MAX_SOURCE_FILE_BYTES = 20_000_000;
 
-/** Code and escaped characters match first, so that image syntax inside them is left alone. */
+/** Code and escaped characters match first, so that image syntax inside them is ignored. */
 const LITERAL_PATTERN = /\\.|(?<!`)(?<ticks>`+)(?!`)[\s\S]*?\k<ticks>/;
 /** The path may contain spaces and parentheses, as in `figures/mapa (2).png`. */
 const IMAGE_PATTERN = /!\[(?<altText>[^[\]]*)\]\((?<destination>(?:[^()\n]|\([^()\n]*\))+)\)/;

@@ -40,7 +40,7 @@ function getFileSize(filePath: string): number {
   return stats.size;
 }
 
-/** A batch runs over to keep rows that share a passage together, since it assigns their chunk. */
+/** A batch exceeds `ROWS_PER_BATCH` to finish a passage, so that its rows can share a chunk. */
 function isBatchComplete(batch: SheetRow[], { cells: nextCells }: SheetRow): boolean {
   const continuesPassage = nextCells.passage && nextCells.passage === batch.at(-1)?.cells.passage;
   return batch.length >= ROWS_PER_BATCH + (continuesPassage ? MAX_QUESTIONS_PER_CHUNK : 0);

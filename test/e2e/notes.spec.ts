@@ -52,6 +52,13 @@ test('keeps the cursor and the save button above the keyboard with 15 lines on 3
   expect(heightBelowViewport).toBeLessThan(16);
   await expect(noteInput).toBeInViewport({ ratio: 1 });
   await expect(device.getButton('Salvar')).toBeInViewport({ ratio: 1 });
+});
+
+test('saves a note of 15 lines with the keyboard open on 360x640', async ({ device }) => {
+  await device.page.setViewportSize({ width: 360, height: 640 - KEYBOARD_HEIGHT });
+  await getNoteInput(device).pressSequentially(`${'a\n'.repeat(14)}a`);
+
   await device.getButton('Salvar').tap();
+
   await expect(device.getText('Anotação salva.')).toBeVisible();
 });

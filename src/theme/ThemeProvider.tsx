@@ -2,7 +2,7 @@ import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 
 import type { ThemePreference } from '../data/settings/settingsRepository';
 import { buildPaperTheme } from './libraryThemes';
@@ -15,7 +15,9 @@ export function ThemeProvider({ preference, children }: Props) {
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
   const palette = scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  const paperTheme = useMemo(() => buildPaperTheme(palette), [palette]);
+  // Importing `MD3LightTheme` instead would put every Paper component in the release bundle.
+  const defaultTheme = useTheme();
+  const paperTheme = useMemo(() => buildPaperTheme(defaultTheme, palette), [defaultTheme, palette]);
 
   // The root view shows behind the keyboard and during screen transitions.
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, configureFonts, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import type { Palette } from './palettes';
 import { FONT_FAMILY } from './tokens';
@@ -8,10 +8,10 @@ const PAPER_FONTS = configureFonts({
   config: { fontFamily: FONT_FAMILY.medium, letterSpacing: 0 },
 });
 
-export function buildPaperTheme(palette: Palette): MD3Theme {
-  const baseTheme = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+export function buildPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
   return {
     ...baseTheme,
+    dark: palette.isDark,
     fonts: PAPER_FONTS,
     colors: {
       ...baseTheme.colors,
